@@ -32,6 +32,15 @@ const ASSETS = [
   defineAsset('cover-hills', 800),
   defineAsset('cover-old-town', 800),
   defineAsset('cover-skyline', 800),
+  defineAsset('stays', 1000),
+  defineAsset('personality-slow-wanderer', 720),
+  defineAsset('personality-cafe-storyteller', 720),
+  defineAsset('personality-quiet-curator', 720),
+  defineAsset('personality-table-host', 720),
+  defineAsset('personality-trail-seeker', 720),
+  defineAsset('personality-night-spark', 720),
+  defineAsset('personality-route-maker', 720),
+  defineAsset('personality-crew-captain', 720),
 ];
 
 for (const { name, width, sourcePath } of ASSETS) {
