@@ -35,6 +35,15 @@ export default [
     files: ['dev/browser/**', 'test/e2e/**', 'test/screens/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
   },
+  {
+    files: ['test/app/**', 'test/server/**'],
+    languageOptions: { globals: globals.jest },
+  },
+  // Playwright's expect takes a message argument.
+  {
+    files: ['test/e2e/**', 'test/screens/**'],
+    rules: { 'jest/valid-expect': 'off' },
+  },
   forbidImports(
     ['index.js', 'App.jsx', 'src/native/**'],
     ['server', 'dev', 'test'],

@@ -1,0 +1,7 @@
+export const PUSH_TYPES = [
+  'request',
+  'acceptance',
+  'selfie',
+  'message',
+  'postcard',
+];

@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { createDatabase } from './db/database.js';
+import { prepareDatabase } from './db/prepareDatabase.js';
+import { createGuideCache } from './features/guides/guideCache.js';
+import { jobs, routes } from './features/index.js';
+import { createApp } from './http/createApp.js';
+import { createJobQueue } from './jobQueue.js';
+import { createRateLimits } from './limits/rateLimits.js';
+import { createRealtime } from './realtime/createRealtime.js';
+
+/** Prepares the database and starts the job workers. Without `pushGateway`, no push is queued. */
+export const createServer = async ({
+  settings,
+  logger,
+  clock,
+  mailer,
+  mediaStore,
+  pushGateway,
+}) => {
+  const db = createDatabase({ databaseUrl: settings.databaseUrl, logger });
+  await prepareDatabase({ db, settings, mediaStore, clock, logger });
+
+  const context = {
+    settings,
+    logger,
+    clock,
+    mailer,
+    mediaStore,
+    pushGateway,
+    db,
+    guideCache: createGuideCache({ db, settings, clock, mediaStore }),
+    rateLimits: createRateLimits({ db, settings, clock }),
+    jobQueue: createJobQueue({ db, logger }),
+    realtime: createRealtime({ db, settings, logger }),
+  };
+  await context.jobQueue.start(jobs, context);
+  const app = createApp(routes, context);
+
+  return {
+    app,
+    context,
+    /** Resolves to the bound port. `httpServer` lets the caller mount `app` in a server of its own. */
+    listen: async ({ host, port, httpServer = http.createServer(app) }) => {
+      context.realtime.attach(httpServer);
+      await once(httpServer.listen(port, host), 'listening');
+      return httpServer.address().port;
+    },
+    close: async () => {
+      await context.realtime.close();
+      await context.jobQueue.stop();
+      await db.close();
+    },
+  };
+};

@@ -1,0 +1,12 @@
+CREATE TABLE postcards (
+  id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+  city_id uuid NOT NULL REFERENCES cities,
+  trip_id uuid REFERENCES trips ON DELETE SET NULL,
+  photo_id uuid NOT NULL UNIQUE REFERENCES media,
+  render_id uuid NOT NULL UNIQUE REFERENCES media,
+  caption text NOT NULL DEFAULT '' CHECK (char_length(caption) <= 280),
+  tips text[] NOT NULL DEFAULT '{}' CHECK (cardinality(tips) <= 5),
+  template text NOT NULL CHECK (template IN ('classic', 'stamp', 'film')),
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
