@@ -1,0 +1,15 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Root } from './src/navigation/Root';
+import { setRuntime } from './src/services/runtime';
+
+export const App = ({ device, services }) => {
+  setRuntime({ device, services });
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <Root />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};

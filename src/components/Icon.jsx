@@ -1,0 +1,16 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import { useColors } from '../constants/theme';
+
+/** Decorative: the control or text beside it carries the label. `color` is a color token. */
+export const Icon = ({ name, size = 20, color = 'primary', style }) => {
+  const colors = useColors();
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
+  );
+};

@@ -1,0 +1,3 @@
+import { ChatEffects } from './ChatEffects';
+
+export default { MemberEffects: ChatEffects };

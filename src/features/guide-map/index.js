@@ -1,0 +1,4 @@
+import strings from './en.json';
+import { CityMap } from './screens/CityMap';
+
+export default { strings, screens: { everyone: { CityMap } } };

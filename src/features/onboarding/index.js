@@ -1,0 +1,4 @@
+import strings from './en.json';
+import { Onboarding } from './screens/Onboarding';
+
+export default { strings, screens: { onboarding: { Onboarding } } };

@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import {
+  findBirthDateError,
+  onboardingSchema,
+} from '../../../../common/schemas/account';
+import { Button } from '../../../components/Button';
+import { CheckboxField } from '../../../components/form/CheckboxField';
+import { DateField } from '../../../components/form/DateField';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { useSubmitForm } from '../../../components/form/useSubmitForm';
+import { Header } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
+import { getDeviceDate } from '../../../i18n/formatDates';
+import { getServices } from '../../../services/runtime';
+import { confirmSignOut } from '../../sign-in/confirmSignOut';
+import { setAccount } from '../../sign-in/store/sessionActions';
+import { ProfileFields } from '../components/ProfileFields';
+import { buildProfileValues, uploadProfilePhoto } from '../profileValues';
+
+const formSchema = onboardingSchema.shape({
+  birthDate: onboardingSchema.fields.birthDate.test(
+    'age',
+    (birthDate, { createError }) => {
+      const message =
+        birthDate && findBirthDateError(birthDate, getDeviceDate());
+      return message ? createError({ message }) : true;
+    },
+  ),
+});
+
+const completeOnboarding = async values =>
+  setAccount(
+    await getServices().accounts.completeOnboarding(
+      await uploadProfilePhoto(values),
+    ),
+  );
+
+export const Onboarding = ({ navigation }) => {
+  const { t } = useTranslation();
+  const form = useSubmitForm({
+    schema: formSchema,
+    defaultValues: {
+      ...buildProfileValues(null),
+      birthDate: null,
+      isWoman: false,
+    },
+    guardsChanges: false,
+    onSubmit: completeOnboarding,
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t('onboarding.submit')}
+      header={
+        <Header
+          isRoot
+          title={t('onboarding.title')}
+          subtitle={t('onboarding.subtitle')}
+        >
+          <IconButton
+            icon="log-out-outline"
+            label={t('signOut.action')}
+            onPress={confirmSignOut}
+          />
+        </Header>
+      }
+    >
+      <CheckboxField
+        control={form.control}
+        name="isWoman"
+        label={t('onboarding.isWoman')}
+        description={t('onboarding.isWomanDescription')}
+      />
+      <ProfileFields control={form.control}>
+        <DateField
+          control={form.control}
+          name="birthDate"
+          label={t('onboarding.birthDate')}
+          hint={t('onboarding.birthDateHint')}
+          maximumDate={getDeviceDate()}
+        />
+      </ProfileFields>
+      <Button
+        variant="plain"
+        icon="map-outline"
+        label={t('onboarding.readGuides')}
+        onPress={() => navigation.navigate('GuideLibrary')}
+      />
+    </FormScreen>
+  );
+};

@@ -1,0 +1,81 @@
+import { eraseOutbox } from '../../../services/outbox';
+import { getApi, getDevice, getServices } from '../../../services/runtime';
+import { useSession } from '../../../services/session';
+import {
+  buildCachePrefix,
+  listKeys,
+  readRecord,
+  removeRecords,
+  writeRecord,
+} from '../../../services/storage';
+
+const SESSION_KEY = 'session';
+const REVOCATION_PREFIX = 'revocation/';
+
+const activateSession = ({ token, account }) => {
+  getApi().setToken(token);
+  useSession.setState({ isRestored: true, token, account });
+};
+
+// If the write fails, the session still works until the app closes.
+const storeSession = () => {
+  const { token, account } = useSession.getState();
+  return writeRecord(SESSION_KEY, { token, account }).catch(() => {});
+};
+
+export const restoreSession = async () => {
+  const record = await readRecord(SESSION_KEY);
+  activateSession(record?.data ?? { token: null, account: null });
+};
+
+export const setAccount = async account => {
+  if (useSession.getState().account?.id !== account.id) return;
+  useSession.setState({ account });
+  await storeSession();
+};
+
+/** Keeps the stored account if the server cannot be reached. */
+export const refreshAccount = async () => {
+  if (!useSession.getState().token) return;
+  await getServices()
+    .accounts.getAccount()
+    .then(setAccount, () => {});
+};
+
+export const signIn = async credentials => {
+  activateSession(await getServices().accounts.signIn(credentials));
+  await storeSession();
+};
+
+/** Ends the session on this phone and erases its caches. The outbox stays for her next sign-in. */
+export const endSession = async () => {
+  const { account } = useSession.getState();
+  if (!account) return;
+  activateSession({ token: null, account: null });
+  await removeRecords([
+    SESSION_KEY,
+    ...(await listKeys(buildCachePrefix(account.id))),
+  ]);
+  await getDevice().imageCache.clear();
+};
+
+/** Revokes the tokens of earlier sign-outs. A token that cannot be revoked yet stays stored. */
+export const revokePendingTokens = async () => {
+  for (const key of await listKeys(REVOCATION_PREFIX)) {
+    try {
+      await getServices().accounts.signOut(key.slice(REVOCATION_PREFIX.length));
+    } catch (error) {
+      if (error.code !== 'unauthorized') return;
+    }
+    await removeRecords([key]);
+  }
+};
+
+/** Works offline: the token is revoked at the next connection. */
+export const signOut = async () => {
+  const { token, account } = useSession.getState();
+  if (!account) return;
+  await Promise.all([endSession(), eraseOutbox(account.id)]);
+  await writeRecord(REVOCATION_PREFIX + token, true);
+  await revokePendingTokens();
+};

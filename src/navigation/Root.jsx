@@ -1,0 +1,45 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { StatusBar, useColorScheme } from 'react-native';
+import { DialogHost } from '../components/DialogHost';
+import { ToastHost } from '../components/Toast';
+import { useColors } from '../constants/theme';
+import { features } from '../features';
+import { useSessionLifecycle } from '../features/sign-in/store/useSessionLifecycle';
+import { initializeI18n } from '../i18n/initializeI18n';
+import { getSessionStage, useSession } from '../services/session';
+import { MemberServices } from './MemberServices';
+import { RootStack } from './RootStack';
+
+initializeI18n(features.map(feature => feature.strings).filter(Boolean));
+
+export const Root = () => {
+  useSessionLifecycle();
+  const session = useSession();
+  const colors = useColors();
+  const isDark = useColorScheme() === 'dark';
+  if (!session.isRestored) return null;
+
+  const stage = getSessionStage(session);
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <DialogHost>
+        {/* The key discards the navigation state when the account or its stage changes. */}
+        <NavigationContainer
+          key={`${stage}:${session.account?.id}`}
+          theme={theme}
+          documentTitle={{ enabled: false }}
+        >
+          <RootStack stage={stage} account={session.account} />
+          {stage === 'member' && <MemberServices />}
+        </NavigationContainer>
+      </DialogHost>
+      <ToastHost />
+    </>
+  );
+};
