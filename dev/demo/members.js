@@ -1,0 +1,146 @@
+// Keyed by the local part of the sign-in address. `homeCity` is a key of DEMO_CITY_GEONAMES_IDS.
+export const DEMO_MEMBERS = {
+  ines: {
+    displayName: 'Inês',
+    portraitIndex: 1,
+    homeCity: 'lisbon',
+    bio: 'Tiles, trains and long lunches. Happy to show you my side of the river.',
+  },
+  minji: {
+    displayName: 'Min-ji',
+    portraitIndex: 0,
+    homeCity: 'seoul',
+    bio: 'Ceramics on weekdays, mountain trails on Sundays. I plan trips around bakeries and never regret it.',
+  },
+  amara: {
+    displayName: 'Amara',
+    portraitIndex: 2,
+    homeCity: 'london',
+    bio: 'Architect. I will stop in the middle of the street to look at a staircase. Good company for early museums.',
+  },
+  elif: {
+    displayName: 'Elif',
+    portraitIndex: 3,
+    homeCity: 'istanbul',
+    bio: 'Pediatric nurse with odd days off. Ferries, bookshops and very long breakfasts.',
+  },
+  freja: {
+    displayName: 'Freja',
+    portraitIndex: 4,
+    homeCity: 'copenhagen',
+    bio: 'I swim all year and cycle everywhere. Looking for someone to split too many small plates with.',
+  },
+  priya: {
+    displayName: 'Priya',
+    portraitIndex: 5,
+    homeCity: 'mumbai',
+    bio: 'I travel for work and always add a weekend. Vegetarian, with a spreadsheet for every city.',
+  },
+  margaret: {
+    displayName: 'Margaret',
+    portraitIndex: 6,
+    homeCity: 'edinburgh',
+    bio: 'Retired geography teacher, finally visiting the places I taught. Slow trains only.',
+  },
+  yuki: {
+    displayName: 'Yuki',
+    portraitIndex: 7,
+    homeCity: 'tokyo',
+    bio: 'Illustrator. I fill one sketchbook per trip, mostly from café windows.',
+  },
+  wanjiru: {
+    displayName: 'Wanjiru',
+    portraitIndex: 8,
+    homeCity: 'nairobi',
+    bio: 'Product manager and half-marathoner. A sunrise run is my favorite way to meet a city.',
+  },
+  niamh: {
+    displayName: 'Niamh',
+    portraitIndex: 9,
+    homeCity: 'dublin',
+    bio: 'Fiddle player, hostel veteran, talks to everyone. I can find live music anywhere.',
+  },
+  giulia: {
+    displayName: 'Giulia',
+    portraitIndex: 10,
+    homeCity: 'rome',
+    bio: 'I restore frescoes, so I know which churches to skip. Ask me where to eat in Testaccio.',
+  },
+  camila: {
+    displayName: 'Camila',
+    portraitIndex: 11,
+    homeCity: 'mexicoCity',
+    bio: 'Food writer. Markets first, monuments if there is time.',
+  },
+  seoyeon: {
+    displayName: 'Seo-yeon',
+    portraitIndex: 12,
+    homeCity: 'seoul',
+    bio: 'Graduate student on a student budget. Film cameras, free museums and night walks by the river.',
+  },
+  nadia: {
+    displayName: 'Nadia',
+    portraitIndex: 13,
+    homeCity: 'berlin',
+    bio: 'Sound engineer. Flea markets on Sunday, lakes all summer, and I always know the last train.',
+  },
+  chloe: {
+    displayName: 'Chloé',
+    portraitIndex: 14,
+    homeCity: 'paris',
+    bio: 'Bookseller. I pick destinations from novels and pack far too many of them.',
+  },
+  laia: {
+    displayName: 'Laia',
+    portraitIndex: 21,
+    homeCity: 'barcelona',
+    bio: 'Marine biologist. I can take you to the beaches and vermouth bars that my grandmother approves of.',
+  },
+  haruka: {
+    displayName: 'Haruka',
+    portraitIndex: 20,
+    homeCity: 'tokyo',
+    bio: 'Translator, tea student, collector of station stamps. I like quiet gardens and exact timetables.',
+  },
+  lena: {
+    displayName: 'Lena',
+    portraitIndex: 18,
+    homeCity: 'berlin',
+    bio: 'Carpenter and climber. One backpack, no plan, usually lucky.',
+  },
+  denise: {
+    displayName: 'Denise',
+    portraitIndex: 22,
+    homeCity: 'toronto',
+    bio: 'Jazz, botanical gardens and a proper hotel bed. Traveling solo since my fifties.',
+  },
+  marta: {
+    displayName: 'Marta',
+    portraitIndex: 16,
+    homeCity: 'porto',
+    role: 'editor',
+    bio: 'I edit Wrenway’s guides. Twenty years of notebooks, and still lost in every new metro.',
+  },
+};
+
+export const DEMO_CITY_GEONAMES_IDS = {
+  lisbon: 2267057,
+  rome: 3169070,
+  barcelona: 3128760,
+  berlin: 2950159,
+  seoul: 1835848,
+  tokyo: 1850147,
+  london: 2643743,
+  istanbul: 745044,
+  copenhagen: 2618425,
+  mumbai: 1275339,
+  edinburgh: 2650225,
+  nairobi: 184745,
+  dublin: 2964574,
+  mexicoCity: 3530597,
+  paris: 2988507,
+  toronto: 6167865,
+  porto: 2735943,
+};
+
+export const buildDemoEmail = memberKey => `${memberKey}@wrenway.test`;
