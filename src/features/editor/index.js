@@ -1,1 +1,4 @@
-export default {};
+import strings from './en.json';
+import { EditorConsole } from './screens/EditorConsole';
+
+export default { strings, screens: { editor: { EditorConsole } } };
