@@ -3,8 +3,12 @@ ALTER TABLE cities
   ADD essentials jsonb NOT NULL
     DEFAULT '{"phones": [], "facts": [], "phrases": [], "driverPhrase": ""}',
   ADD water jsonb NOT NULL DEFAULT '[]',
+  ADD local_name text,
+  -- The city has a guide that is not featured. The editor console lists featured and draft cities.
+  ADD is_draft boolean NOT NULL DEFAULT false,
   -- Incremented by the triggers below. Server processes key their guide caches by it.
   ADD guide_version integer NOT NULL DEFAULT 1;
+CREATE INDEX ON cities (name) WHERE featured OR is_draft;
 
 CREATE TABLE places (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -31,10 +35,15 @@ CREATE TABLE places (
   character text,
   good_for text[],
   evening text,
+  -- Folded names and address, from buildSearchKey.
+  search_key text COLLATE "C" NOT NULL DEFAULT '',
+  -- Candidates are listed in ascending rank: well-documented records first.
+  source_rank smallint NOT NULL DEFAULT 0,
   UNIQUE (city_id, source_id),
   CHECK (status <> 'published' OR (address <> '' AND tip <> ''))
 );
 CREATE INDEX ON places (city_id, status, sort_order);
+CREATE INDEX ON places (city_id, source_rank, left(search_key, 40), id) WHERE status = 'candidate';
 CREATE INDEX ON places (neighborhood_id) WHERE neighborhood_id IS NOT NULL;
 
 CREATE FUNCTION increment_guide_version() RETURNS trigger LANGUAGE plpgsql AS $$
