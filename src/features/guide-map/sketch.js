@@ -1,7 +1,7 @@
 import { polygonCentroid, polygonHull } from 'd3-polygon';
 import { buildCircle, getMetersPerPoint } from './geometry';
 
-const AREA_MARGIN = { radiusMeters: 170, pointCount: 20 };
+const AREA_MARGIN = { radiusMeters: 130, pointCount: 20 };
 const MAX_ZOOM = 22;
 
 /** Returns `{ id, name, outline, labelPoint }` for each neighborhood: a rounded hull around its places. */

@@ -7,7 +7,7 @@ import { fitCamera } from './geometry';
 const CLOSE_ZOOM = 14.3;
 // With more places than this, the first view leaves out the outlying ones, which would shrink the center.
 const MAX_FULLY_FITTED_COUNT = 15;
-const CENTRAL_SHARE = 0.7;
+const CENTRAL_SHARE = 0.55;
 
 const findMedian = values =>
   values.sort((first, second) => first - second)[Math.floor(values.length / 2)];

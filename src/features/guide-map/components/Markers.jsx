@@ -34,6 +34,19 @@ export const PlacePin = ({ place, isSelected }) => {
   );
 };
 
+export const PlaceDot = ({ place }) => {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.placeDot,
+        { backgroundColor: colors[CATEGORY_APPEARANCE[place.category].tone] },
+      ]}
+    />
+  );
+};
+
 export const PositionDot = () => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -86,6 +99,13 @@ const useStyles = createStyles(colors => ({
     height: SIZE.touchTarget,
     borderWidth: 3,
     backgroundColor: colors.rose,
+  },
+  placeDot: {
+    width: 10,
+    height: 10,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: colors.white,
   },
   halo: {
     padding: 9,
