@@ -1,4 +1,6 @@
 import {
+  act,
+  fireEvent,
   fireEventAsync,
   renderAsync,
   screen,
@@ -32,8 +34,13 @@ export const renderApp = async ({
   return { device, server, services };
 };
 
-export const pressButton = async name =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
+/** Does not await the press handler, which can be waiting for a dialog. */
+export const pressButton = async name => {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
+};
 
 export const enterSignInCode = async (code, email = FIXED_ACCOUNT.email) => {
   await pressButton('Sign in with email');
