@@ -1,0 +1,75 @@
+import { NotFoundError } from '../../http/errors.js';
+import {
+  buildPage,
+  decodeCursor,
+  timeCursorSchema,
+} from '../../http/pagination.js';
+import { findMatch } from '../discover/findMatch.js';
+import { isUnavailable, serializeConnection } from './serializers.js';
+import {
+  countBadges,
+  findConnectionView,
+  listConversations,
+  listRequests,
+} from './viewQueries.js';
+
+const PAGE_OPTIONS = {
+  serializeRow: serializeConnection,
+  getSortKeys: view => ({ time: view.activeAt, id: view.id }),
+};
+
+// The match is never stored, so a trip that was since hidden or deleted is not shown.
+const addMatch = async ({ db, clock }, { viewerId, view }) => {
+  if (view.state !== 'pending' || view.isRequester) return view;
+  const match = await findMatch(db, {
+    viewerId,
+    memberId: view.memberId,
+    kind: view.kind,
+    now: clock.now(),
+  });
+  return { ...view, match };
+};
+
+/** Returns the response body `{ connection }`, as `viewerId` may know it. */
+export const loadConnection = async (context, { viewerId, connectionId }) => {
+  const view = await findConnectionView(context.db, { viewerId, connectionId });
+  if (!view || (view.state === 'pending' && !view.member))
+    throw new NotFoundError('Connection');
+  const connection = serializeConnection(
+    await addMatch(context, { viewerId, view }),
+  );
+  // Without the id, a member could escape a report by blocking first.
+  if (isUnavailable(view)) connection.reportableMemberId = view.memberId;
+  return { connection };
+};
+
+export const readConnection = ({ user, params }, context) =>
+  loadConnection(context, { ...params, viewerId: user.id });
+
+export const readConversations = async ({ user, query }, { db }) => {
+  const views = await listConversations(db, {
+    viewerId: user.id,
+    cursor: decodeCursor(query.cursor, timeCursorSchema),
+  });
+  return buildPage(views, PAGE_OPTIONS);
+};
+
+export const readRequests = async ({ user, query }, context) => {
+  const views = await listRequests(context.db, {
+    viewerId: user.id,
+    cursor: decodeCursor(query.cursor, timeCursorSchema),
+    isRequester: query.direction === 'sent',
+  });
+  const viewsWithMatches = await Promise.all(
+    views.map(view => addMatch(context, { viewerId: user.id, view })),
+  );
+  return buildPage(viewsWithMatches, PAGE_OPTIONS);
+};
+
+export const readBadges = async ({ user }, { db }) => {
+  const counts = await countBadges(db, { viewerId: user.id });
+  return {
+    ...counts,
+    totalCount: counts.requestCount + counts.gateCount + counts.unreadCount,
+  };
+};
