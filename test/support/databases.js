@@ -13,7 +13,12 @@ import { createLogger } from '../../server/logger.js';
 import { systemClock } from '../../server/time.js';
 
 // A template is rebuilt when a file in one of its source directories changes.
-const BASE_SOURCES = ['server/db', 'server/data', 'server/features/cities'];
+const BASE_SOURCES = [
+  'server/db',
+  'server/data',
+  'server/features/cities',
+  'server/features/guides',
+];
 const TEMPLATE_SOURCES = {
   base: BASE_SOURCES,
   demo: [...BASE_SOURCES, 'dev/demo', 'dev/art'],

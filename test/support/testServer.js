@@ -5,10 +5,12 @@ import { createMailInbox } from '../../dev/server/mailInbox.js';
 import { startDevServer } from '../../dev/server/startDevServer.js';
 import { queryRow } from '../../server/db/rows.js';
 import { postgresMediaStore } from '../../server/features/media/postgresMediaStore.js';
+import { saveQuizResult } from '../../server/features/quiz/queries.js';
 import { createSession } from '../../server/features/sign-in/queries.js';
 import { createLogger } from '../../server/logger.js';
 import { createTestDatabase } from './databases.js';
 import { createHttpClient } from './httpClient.js';
+import { buildAnswers } from './matching.js';
 
 /** Follows the system clock until `setTime(instant)` fixes it; `setTime(null)` releases it. */
 const createTestClock = () => {
@@ -60,19 +62,22 @@ export const startTestServer = async ({
     return { id, email, token, ...createHttpClient(url, token) };
   };
 
-  /** `homeCity: null` creates an account that has not finished onboarding. */
+  /** `homeCity: null` skips onboarding, and `quizAnswers: null` skips the quiz. */
   const createMember = async ({
     displayName = 'Ana',
     homeCity = 'Lisbon',
     email = `${randomUUID()}@example.test`,
+    quizAnswers = buildAnswers(),
     ...fields
   } = {}) => {
-    await insertMember(context, {
+    const userId = await insertMember(context, {
       ...fields,
       email,
       displayName,
       homeCityId: homeCity && (await findCityId(homeCity)),
     });
+    if (homeCity && quizAnswers)
+      await saveQuizResult(db, { userId, answers: quizAnswers });
     return { displayName, ...(await signInAs(email)) };
   };
 

@@ -2,7 +2,6 @@ import { foldText } from '../../../common/text.js';
 import { queryRow, queryRows } from '../../db/rows.js';
 import { InputError } from '../../http/errors.js';
 
-const MAX_RESULT_COUNT = 12;
 const MAX_CODE_POINT = '\u{10FFFF}';
 
 /** SQL for the input of `serializeCity`. `idColumn` is a qualified column that holds a city id. */
@@ -25,48 +24,35 @@ export const requireCity = async (db, { cityId, field = 'cityId' }) => {
   return city;
 };
 
-const searchCityNames = (db, { statementName, namesSql, nameKey }) =>
-  queryRows(
-    db,
-    {
-      name: statementName,
-      text: `SELECT id, name, region, country, time_zone, featured, cover_id
-             FROM (
-               SELECT DISTINCT population, city_id FROM (${namesSql}) names
-               ORDER BY population DESC, city_id LIMIT ${MAX_RESULT_COUNT}) matches
-             JOIN cities ON cities.id = matches.city_id
-             ORDER BY matches.population DESC, city_id`,
-    },
-    [nameKey, nameKey + MAX_CODE_POINT],
-  );
+const SEARCH_CITIES_SQL = `
+  WITH strong_matches AS (
+    (SELECT population, city_id FROM city_names
+     WHERE is_primary AND name_key >= $1 AND name_key < $2 ORDER BY population DESC LIMIT $3)
+    UNION
+    (SELECT population, city_id FROM city_names
+     WHERE is_primary IN (true, false) AND name_key = $1 ORDER BY population DESC LIMIT $3)
+  ), weak_matches AS (
+    SELECT population, city_id FROM city_names
+    WHERE NOT is_primary AND name_key >= $1 AND name_key < $2
+      AND (SELECT count(*) FROM strong_matches) < $3
+    EXCEPT SELECT * FROM strong_matches
+    ORDER BY population DESC LIMIT $3
+  )
+  SELECT id, name, region, country, time_zone, featured, cover_id
+  FROM (SELECT 1 AS rank, * FROM strong_matches UNION ALL SELECT 2, * FROM weak_matches) matches
+  JOIN cities ON cities.id = matches.city_id
+  ORDER BY rank, matches.population DESC, id`;
 
 /**
- * Returns cities largest first. Alternate names include nicknames and transliterations, so cities
- * that match only by the prefix of one come after all others.
+ * Returns cities largest first, up to `limit` of each kind of match. Alternate names include nicknames
+ * and transliterations, so cities that match only by the prefix of one come last.
  */
-export const searchCities = async (db, { nameKey }) => {
-  const strongMatches = await searchCityNames(db, {
-    statementName: 'searchCitiesByName',
-    namesSql: `SELECT population, city_id FROM city_names
-                WHERE is_primary AND name_key >= $1 AND name_key < $2
-                UNION ALL
-                SELECT population, city_id FROM city_names WHERE NOT is_primary AND name_key = $1`,
+export const searchCities = (db, { nameKey, limit }) =>
+  queryRows(db, { name: 'searchCities', text: SEARCH_CITIES_SQL }, [
     nameKey,
-  });
-  if (strongMatches.length === MAX_RESULT_COUNT) return strongMatches;
-
-  const weakMatches = await searchCityNames(db, {
-    statementName: 'searchCitiesByAlternateName',
-    namesSql: `SELECT population, city_id FROM city_names
-                WHERE NOT is_primary AND name_key >= $1 AND name_key < $2`,
-    nameKey,
-  });
-  const strongIds = new Set(strongMatches.map(city => city.id));
-  return [
-    ...strongMatches,
-    ...weakMatches.filter(city => !strongIds.has(city.id)),
-  ].slice(0, MAX_RESULT_COUNT);
-};
+    nameKey + MAX_CODE_POINT,
+    limit,
+  ]);
 
 /** Makes `cities`, each `{ id, name, alternateNames, population }`, searchable. */
 export const insertCityNames = (db, { cities }) => {

@@ -13,6 +13,8 @@ const matchesArea = (city, areaKey) =>
   );
 
 const MAX_AREA_WORD_COUNT = 3;
+const RESULT_LIMIT = 12;
+const LIMIT_BEFORE_AREA_FILTER = 200;
 
 // If the whole query names no city, its last words are read as a region or country: "Porto, Portugal".
 const listCities = async ({ query }, { db }) => {
@@ -26,9 +28,12 @@ const listCities = async ({ query }, { db }) => {
     const nameKey = words.slice(0, nameWordCount).join('');
     if (nameKey.length < MIN_CITY_QUERY_LENGTH) break;
     const areaKey = words.slice(nameWordCount).join('');
-    const cities = (await searchCities(db, { nameKey })).filter(
-      city => !areaKey || matchesArea(city, areaKey),
-    );
+    const cities = (
+      await searchCities(db, {
+        nameKey,
+        limit: areaKey ? LIMIT_BEFORE_AREA_FILTER : RESULT_LIMIT,
+      })
+    ).filter(city => !areaKey || matchesArea(city, areaKey));
     if (cities.length > 0) return { cities: cities.map(serializeCity) };
   }
   return { cities: [] };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { queryRow } from '../../db/rows.js';
+import { buildSearchKey } from '../editor-places/searchKey.js';
 import { encodeSvg } from '../media/encodeImage.js';
 import { storeImage } from '../media/images.js';
 
@@ -40,10 +41,11 @@ export const insertGuidePlaces = (db, { cityId, places }) => {
     tags: place.tags ?? [],
     hours_seen: place.hoursSeen,
     good_for: place.goodFor,
+    search_key: buildSearchKey(place),
   }));
   const columns = `id, city_id, status, section, category, sort_order, name, local_name, lat, lon,
     address, local_address, tip, source_id, seen, neighborhood_id, station, tags, hours, hours_seen,
-    character, good_for, evening`;
+    character, good_for, evening, search_key`;
   return db.query(
     `INSERT INTO places (${columns})
      SELECT ${columns} FROM json_populate_recordset(NULL::places, $1)`,

@@ -5,9 +5,6 @@ export const openGuide = async (
   phoneOptions,
 ) => {
   const member = await server.createMember();
-  await server.db.query(
-    "UPDATE profiles SET personality_type = 'slowWanderer', pace = 0, budget = 0, social = 0, planning = 0",
-  );
   const phone = await openPhone({ member, ...phoneOptions });
   await reopenGuide(phone, cityName);
   return { phone, member };
