@@ -22,12 +22,12 @@ export const serializeMatch = ({
       }
     : { kind, score, city: serializeCity(city), startDate, endDate };
 
-export const serializeCard = (row, { match = null, connection = null }) => ({
+export const serializeCard = (row, { matchRow, connection = null }) => ({
   id: row.member.id,
   member: serializeMember(row.member),
   axisScores: serializeAxisScores(row),
   score: row.score,
   isFollowing: row.isFollowing,
-  match,
+  match: matchRow ? serializeMatch(matchRow) : null,
   connection,
 });
