@@ -1,7 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 
-const BATCH_SIZE = 500;
-const POLLING_INTERVAL_SECONDS = 0.5;
+// Bounds both the queries that wait ahead of a request and the jobs that a killed process repeats.
+export const JOB_BATCH_SIZE = 100;
+const POLLING_INTERVAL_MS = 500;
+const CRON_POLLING_INTERVAL_MS = 60_000;
+const STOP_TIMEOUT_MS = 5000;
 // A job of a killed process is retried after it expires and the next maintenance run sees it.
 const QUEUE_OPTIONS = {
   retryLimit: 8,
@@ -15,13 +19,26 @@ const toExecutor = db => ({
   executeSql: (text, values) => db.query(text, values),
 });
 
+/** Resolves when every one of `promises` has settled, or after `timeoutMs`. */
+const waitForAll = (promises, timeoutMs) =>
+  new Promise(resolve => {
+    const timer = setTimeout(resolve, timeoutMs).unref();
+    Promise.allSettled(promises).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+
 /** A job definition is `{ name, cron?, run(data, context) }`. A job runs at least once. */
 export const createJobQueue = ({ db, logger }) => {
   const boss = new PgBoss({
     db: toExecutor(db),
     maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
   });
-  boss.on('error', error => logger.error({ err: error }, 'job queue failed'));
+  const workers = [];
+  const logQueueError = error =>
+    logger.error({ err: error }, 'job queue failed');
+  boss.on('error', logQueueError);
 
   // Each job is settled separately, so that one failure does not repeat the rest of its batch.
   const runJob = async (definition, job, context) => {
@@ -30,7 +47,28 @@ export const createJobQueue = ({ db, logger }) => {
       await boss.deleteJob(definition.name, job.id);
     } catch (error) {
       logger.error({ err: error, job: definition.name }, 'job failed');
-      await boss.fail(definition.name, job.id);
+      await boss.fail(definition.name, job.id).catch(logQueueError);
+    }
+  };
+
+  // Not boss.work: it sleeps between full batches, and it does not handle a rejection of its own
+  // completion query, so a database outage during a job terminates the process.
+  const runWorker = async (definition, context, signal) => {
+    const intervalMs = definition.cron
+      ? CRON_POLLING_INTERVAL_MS
+      : POLLING_INTERVAL_MS;
+    while (!signal.aborted) {
+      // fetch resolves to an empty batch while the database is unavailable.
+      const jobs = await boss.fetch(definition.name, {
+        batchSize: JOB_BATCH_SIZE,
+      });
+      await waitForAll(
+        jobs.map(job => runJob(definition, job, context)),
+        QUEUE_OPTIONS.expireInSeconds * 1000,
+      );
+      // sleep rejects only on abort, which ends the loop.
+      if (jobs.length < JOB_BATCH_SIZE)
+        await sleep(intervalMs, undefined, { signal }).catch(() => {});
     }
   };
 
@@ -41,22 +79,29 @@ export const createJobQueue = ({ db, logger }) => {
         await boss.createQueue(definition.name, QUEUE_OPTIONS);
         if (definition.cron)
           await boss.schedule(definition.name, definition.cron);
-        await boss.work(
-          definition.name,
-          {
-            batchSize: BATCH_SIZE,
-            pollingIntervalSeconds: definition.cron
-              ? 60
-              : POLLING_INTERVAL_SECONDS,
-          },
-          jobs =>
-            Promise.all(jobs.map(job => runJob(definition, job, context))),
-        );
+        const abortController = new AbortController();
+        workers.push({
+          abortController,
+          completion: runWorker(definition, context, abortController.signal),
+        });
       }
     },
     /** The job exists only if `transaction` commits. */
     enqueue: (transaction, name, data) =>
       boss.send(name, data, { db: toExecutor(transaction) }),
-    stop: () => boss.stop({ graceful: true, wait: true, timeout: 5000 }),
+    /** Queues one job for each element of `dataList`, in one statement. */
+    enqueueMany: (transaction, name, dataList) =>
+      boss.insert(
+        dataList.map(data => ({ name, data })),
+        { db: toExecutor(transaction) },
+      ),
+    stop: async () => {
+      workers.forEach(worker => worker.abortController.abort());
+      await waitForAll(
+        workers.map(worker => worker.completion),
+        STOP_TIMEOUT_MS,
+      );
+      await boss.stop({ graceful: true, wait: true, timeout: STOP_TIMEOUT_MS });
+    },
   };
 };
