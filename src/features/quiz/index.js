@@ -1,3 +1,5 @@
 import strings from './en.json';
+import { Quiz } from './screens/Quiz';
+import { QuizResult } from './screens/QuizResult';
 
-export default { strings };
+export default { strings, screens: { member: { Quiz, QuizResult } } };
