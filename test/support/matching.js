@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, toUtcDate } from '../../common/dates.js';
 import { QUESTIONS } from '../../common/quiz.js';
-import { saveQuizResult } from '../../server/features/quiz/queries.js';
 import {
   insertWishCity,
   upsertTrip,
@@ -39,7 +38,7 @@ export const addTrip = async (server, member, fields) =>
     now: server.clock.now(),
   });
 
-/** Returns two members with quiz results who match as a swap. The options go to `createMember`. */
+/** Returns two members who match as a swap. The options go to `createMember`. */
 export const createSwapPair = async (
   server,
   [firstOptions, secondOptions] = [],
@@ -48,10 +47,6 @@ export const createSwapPair = async (
   const second = { displayName: 'Bo-ra', homeCity: 'Seoul', ...secondOptions };
   const createSwapMember = async (options, wishCityName) => {
     const member = await server.createMember(options);
-    await saveQuizResult(server.db, {
-      userId: member.id,
-      answers: buildAnswers(),
-    });
     await addWishCity(server, member, wishCityName);
     return member;
   };
@@ -59,4 +54,18 @@ export const createSwapPair = async (
     await createSwapMember(first, second.homeCity),
     await createSwapMember(second, first.homeCity),
   ];
+};
+
+/** Reads every page of `segment`, which is swaps, same-destination or followed. */
+export const listAllCards = async (viewer, segment) => {
+  const cards = [];
+  let cursor = '';
+  do {
+    const { body } = await viewer.get(
+      `/v1/discover/${segment}?cursor=${cursor}`,
+    );
+    cards.push(...body.items);
+    cursor = body.nextCursor;
+  } while (cursor);
+  return cards;
 };
