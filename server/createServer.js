@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { createDatabase } from './db/database.js';
 import { prepareDatabase } from './db/prepareDatabase.js';
+import { socketHandlers } from './features/chat/socketHandlers.js';
 import { createGuideCache } from './features/guides/guideCache.js';
 import { jobs, routes } from './features/index.js';
 import { createApp } from './http/createApp.js';
@@ -42,7 +43,7 @@ export const createServer = async ({
     context,
     /** Resolves to the bound port. `httpServer` lets the caller mount `app` in a server of its own. */
     listen: async ({ host, port, httpServer = http.createServer(app) }) => {
-      context.realtime.attach(httpServer);
+      await context.realtime.start(httpServer, socketHandlers, context);
       await once(httpServer.listen(port, host), 'listening');
       return httpServer.address().port;
     },

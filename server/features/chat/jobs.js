@@ -1,0 +1,21 @@
+import { deliverPush } from '../push/deliverPush.js';
+import { findUnreadMessage } from './queries.js';
+
+export const MESSAGE_PUSH_JOB_NAME = 'deliver-message-push';
+
+const deliverMessagePush = async ({ messageId }, context) => {
+  const message = await findUnreadMessage(context.db, { messageId });
+  if (!message?.recipientId) return;
+  await deliverPush(
+    {
+      id: messageId,
+      type: 'message',
+      actorId: message.senderId,
+      recipientId: message.recipientId,
+      subjectId: message.connectionId,
+    },
+    context,
+  );
+};
+
+export const jobs = [{ name: MESSAGE_PUSH_JOB_NAME, run: deliverMessagePush }];
