@@ -1,3 +1,9 @@
 import { ChatEffects } from './ChatEffects';
+import strings from './en.json';
+import { sendQueuedMessage } from './store/outgoingMessages';
 
-export default { MemberEffects: ChatEffects };
+export default {
+  strings,
+  outboxSenders: { message: sendQueuedMessage },
+  MemberEffects: ChatEffects,
+};

@@ -1,0 +1,26 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useDebouncedValue } from '../../../components/useDebouncedValue';
+import { createResourceCache } from '../../../services/resourceCache';
+
+const drafts = createResourceCache({ name: 'chatDrafts' });
+
+/** Returns `[text, setText]`. The text is kept when she leaves the chat or closes the app. */
+export const useDraft = connectionId => {
+  const storedText = drafts.useEntries(entries => entries[connectionId]?.data);
+  // Null until she types, so that a slow restore cannot overwrite her text.
+  const [typedText, setTypedText] = useState(null);
+  const debouncedText = useDebouncedValue(typedText);
+
+  const saveDraft = useEffectEvent(() => {
+    if (typedText !== null) drafts.update(connectionId, () => typedText);
+  });
+
+  useEffect(() => {
+    drafts.restore(connectionId);
+    return () => saveDraft();
+  }, [connectionId]);
+
+  useEffect(() => saveDraft(), [debouncedText]);
+
+  return [typedText ?? storedText ?? '', setTypedText];
+};

@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { SOCKET_EVENTS } from '../../../../common/events';
+import { CHAT_STATUS_EVENTS } from '../../../services/chat';
+import { getServices } from '../../../services/runtime';
+import { logUnexpectedError } from '../../../services/ServiceError';
+
+/** Sends `request` now, and again whenever it may have been lost. Returns a function that stops it. */
+const repeatAfterReconnect = request => {
+  const { chat } = getServices();
+  const sendRequest = () => request(chat).catch(logUnexpectedError);
+  const subscriptions = [
+    CHAT_STATUS_EVENTS.connected,
+    SOCKET_EVENTS.syncRequired,
+  ].map(event => chat.subscribe(event, sendRequest));
+  sendRequest();
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+};
+
+const subscribeToAppState = listener => {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+};
+
+const isInForeground = () =>
+  !['background', 'inactive'].includes(AppState.currentState);
+
+/** Joins the chat's room, and marks it as read up to `seenSequenceNo` while she is looking at it. */
+export const useOpenChat = ({ connectionId, seenSequenceNo }) => {
+  const isFocused = useIsFocused();
+  const isVisible =
+    useSyncExternalStore(subscribeToAppState, isInForeground) && isFocused;
+
+  useEffect(
+    () => repeatAfterReconnect(chat => chat.joinRoom(connectionId)),
+    [connectionId],
+  );
+
+  useEffect(() => {
+    if (!isVisible || !seenSequenceNo) return undefined;
+    return repeatAfterReconnect(chat =>
+      chat.markRead({ connectionId, sequenceNo: seenSequenceNo }),
+    );
+  }, [connectionId, isVisible, seenSequenceNo]);
+};
