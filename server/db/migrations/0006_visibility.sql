@@ -1,7 +1,7 @@
 CREATE TABLE blocks (
   blocker_id uuid REFERENCES profiles ON DELETE CASCADE,
   blocked_id uuid REFERENCES profiles ON DELETE CASCADE,
-  created_at timestamptz NOT NULL DEFAULT now(),
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (blocker_id, blocked_id),
   CHECK (blocker_id <> blocked_id)
 );
@@ -15,6 +15,8 @@ CREATE TABLE follows (
   CHECK (follower_id <> followee_id)
 );
 CREATE INDEX ON follows (followee_id, follower_id);
+CREATE INDEX ON follows (followee_id, created_at, follower_id);
+CREATE INDEX ON follows (follower_id, created_at, followee_id);
 
 -- The only definition of who may see whom: both are active and onboarded, and neither blocks the
 -- other. It returns only columns that another member may read. The planner inlines it into joins.

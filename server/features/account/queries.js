@@ -1,11 +1,19 @@
 import { queryRow } from '../../db/rows.js';
 import { selectCityJson } from '../cities/queries.js';
 
+const NOTICE_SQL = `
+  SELECT json_build_object('id', id, 'reason', reason, 'message', message, 'createdAt', created_at)
+  FROM moderation_actions WHERE target_user_id = $1`;
+
 export const getAccount = (db, { userId }) =>
   queryRow(
     db,
     `SELECT users.id, users.email, users.role, users.status, profiles.*,
-       ${selectCityJson('profiles.home_city_id')} AS home_city
+       ${selectCityJson('profiles.home_city_id')} AS home_city,
+       (${NOTICE_SQL} AND action = 'warn' AND acknowledged_at IS NULL
+        ORDER BY created_at LIMIT 1) AS warning,
+       (${NOTICE_SQL} AND action = 'suspend' AND users.status = 'suspended'
+        ORDER BY created_at DESC LIMIT 1) AS suspension
      FROM users LEFT JOIN profiles ON profiles.user_id = users.id
      WHERE users.id = $1`,
     [userId],
@@ -35,4 +43,11 @@ export const updateProfile = (
      WHERE user_id = $1
      RETURNING previous.photo_id AS previous_photo_id`,
     [userId, displayName, homeCityId, bio, photoId],
+  );
+
+export const acknowledgeWarning = (db, { userId, warningId, now }) =>
+  db.query(
+    `UPDATE moderation_actions SET acknowledged_at = $3
+     WHERE id = $2 AND target_user_id = $1 AND action = 'warn' AND acknowledged_at IS NULL`,
+    [userId, warningId, now],
   );

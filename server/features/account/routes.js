@@ -8,7 +8,13 @@ import { getLocalDate } from '../../time.js';
 import { requireCity } from '../cities/queries.js';
 import { deleteImages } from '../media/images.js';
 import { assertOwnImage } from '../media/queries.js';
-import { getAccount, insertProfile, updateProfile } from './queries.js';
+import { deleteAccount } from './deleteAccount.js';
+import {
+  acknowledgeWarning,
+  getAccount,
+  insertProfile,
+  updateProfile,
+} from './queries.js';
 import { serializeAccount } from './serializers.js';
 
 const readAccount = async ({ user }, { db }) => ({
@@ -59,8 +65,23 @@ const editProfile = ({ user, body }, { db, mediaStore }) =>
     return readAccount({ user }, { db: transaction });
   });
 
+const confirmWarning = async ({ user, params }, { db, clock }) => {
+  await acknowledgeWarning(db, {
+    userId: user.id,
+    warningId: params.warningId,
+    now: clock.now(),
+  });
+  return readAccount({ user }, { db });
+};
+
 export const routes = [
   { method: 'GET', path: '/v1/me', access: 'account', handle: readAccount },
+  {
+    method: 'DELETE',
+    path: '/v1/me',
+    access: 'account',
+    handle: deleteAccount,
+  },
   {
     method: 'POST',
     path: '/v1/me/profile',
@@ -74,5 +95,11 @@ export const routes = [
     access: 'member',
     body: profileSchema,
     handle: editProfile,
+  },
+  {
+    method: 'PUT',
+    path: '/v1/me/warnings/:warningId/acknowledgment',
+    access: 'member',
+    handle: confirmWarning,
   },
 ];

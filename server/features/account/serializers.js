@@ -9,6 +9,8 @@ export const serializeAccount = row => ({
   email: row.email,
   role: row.role,
   status: row.status,
+  warning: row.warning,
+  suspension: row.suspension,
   profile: row.homeCity && {
     ...serializeMember(row),
     photoId: row.photoId,

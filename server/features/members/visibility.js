@@ -1,5 +1,5 @@
 import { acquireLock, queryRow } from '../../db/rows.js';
-import { NotFoundError } from '../../http/errors.js';
+import { InputError, NotFoundError } from '../../http/errors.js';
 import { selectCityJson } from '../cities/queries.js';
 
 /** SQL for the input of `serializeMember`. `alias` names a row of `visible_members`. */
@@ -16,9 +16,24 @@ export const assertVisible = async (db, { viewerId, memberId }) => {
   if (!canSee) throw new NotFoundError('Member');
 };
 
-/** Serializes blocks, follows and connection changes between two members. */
-export const lockMemberPair = (transaction, firstMemberId, secondMemberId) =>
-  acquireLock(
-    transaction,
-    `pair:${[firstMemberId, secondMemberId].sort().join(':')}`,
+/**
+ * Serializes blocks, follows and connection changes between two members, and delays the deletion of
+ * either account until `transaction` ends.
+ */
+export const lockMemberPair = async (
+  transaction,
+  firstMemberId,
+  secondMemberId,
+) => {
+  const memberIds = [firstMemberId, secondMemberId].sort();
+  await transaction.query(
+    'SELECT FROM users WHERE id = ANY($1) ORDER BY id FOR KEY SHARE',
+    [memberIds],
   );
+  await acquireLock(transaction, `pair:${memberIds.join(':')}`);
+};
+
+export const assertOtherMember = ({ viewerId, memberId }) => {
+  if (viewerId === memberId)
+    throw new InputError({ memberId: { code: 'ownAccount' } });
+};

@@ -1,0 +1,26 @@
+export const followMember = (follower, followee) =>
+  follower.put(`/v1/follows/${followee.id}`);
+
+export const blockMember = (blocker, blocked) =>
+  blocker.put(`/v1/blocks/${blocked.id}`);
+
+export const getProfile = async (viewer, member) =>
+  (await viewer.get(`/v1/members/${member.id}`)).body;
+
+export const createMembers = (server, memberCount) =>
+  Promise.all(Array.from({ length: memberCount }, () => server.createMember()));
+
+/** Follows `nextCursor` to the end, and returns the items of all pages. */
+export const listAllItems = async (client, path) => {
+  const items = [];
+  let cursor = '';
+  while (cursor !== null) {
+    const { body } = await client.get(`${path}?cursor=${cursor}`);
+    items.push(...body.items);
+    cursor = body.nextCursor;
+  }
+  return items;
+};
+
+export const listAllIds = async (client, path) =>
+  (await listAllItems(client, path)).map(item => item.id);
