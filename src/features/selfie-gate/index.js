@@ -1,1 +1,3 @@
-export default {};
+import strings from './en.json';
+
+export default { strings };

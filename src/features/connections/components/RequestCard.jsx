@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MemberPhoto } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Scrim } from '../../../components/Gradient';
+import { Column, Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useAction } from '../../../components/useAction';
+import {
+  CARD_SHADOW,
+  createStyles,
+  RADIUS,
+  SPACE,
+} from '../../../constants/theme';
+import { formatDayAndTime } from '../../../i18n/formatDates';
+import { formatCity, joinDetails } from '../../../i18n/formatText';
+import { MatchReason } from '../../discover/components/MatchReason';
+import {
+  acceptRequest,
+  confirmDecline,
+  openConversation,
+} from '../store/connectionActions';
+
+export const AcceptanceNotice = ({ style }) => {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="primary"
+      icon="lock-closed-outline"
+      message={t('connections.received.notice')}
+      style={style}
+    />
+  );
+};
+
+export const RequestCard = ({ connection, onDeclined }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { member, match, activeAt } = connection;
+
+  const [handleAccept, isAccepting] = useAction(async () =>
+    openConversation(navigation, await acceptRequest(connection)),
+  );
+  const [handleDecline, isDeclining] = useAction(async () => {
+    if (await confirmDecline(connection)) onDeclined?.();
+  });
+
+  return (
+    <View style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate('Member', { memberId: member.id })}
+        style={styles.picture}
+      >
+        <MemberPhoto member={member} />
+        <Scrim />
+        {match && (
+          <Badge
+            tone="rose"
+            icon="sparkles"
+            label={t('connections.received.score', match)}
+            style={styles.score}
+          />
+        )}
+        <Text variant="heading" color="white" numberOfLines={2}>
+          {member.displayName}
+        </Text>
+        <Text variant="caption" color="white">
+          {joinDetails(
+            formatCity(member.homeCity),
+            member.personalityType &&
+              t(`personalities.${member.personalityType}.name`),
+          )}
+        </Text>
+      </Touchable>
+      <Column gap="md" style={styles.details}>
+        {match ? (
+          <MatchReason match={match} />
+        ) : (
+          <Text>{t('connections.received.noMatch')}</Text>
+        )}
+        <Text variant="caption" color="muted">
+          {t('connections.received.time', { time: formatDayAndTime(activeAt) })}
+        </Text>
+        <Row>
+          <Button
+            isCompact
+            label={t('connections.steps.accept')}
+            requiresConnection
+            isLoading={isAccepting}
+            onPress={handleAccept}
+            style={styles.action}
+          />
+          <Button
+            isCompact
+            variant="outline"
+            label={t('connections.decline.label')}
+            requiresConnection
+            isLoading={isDeclining}
+            onPress={handleDecline}
+            style={styles.action}
+          />
+        </Row>
+      </Column>
+    </View>
+  );
+};
+
+const useStyles = createStyles(colors => ({
+  card: {
+    borderRadius: RADIUS.lg,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    boxShadow: CARD_SHADOW,
+  },
+  picture: { height: 260, padding: SPACE.lg, justifyContent: 'flex-end' },
+  score: { position: 'absolute', top: SPACE.md, left: SPACE.md },
+  details: { padding: SPACE.lg },
+  action: { flex: 1 },
+}));

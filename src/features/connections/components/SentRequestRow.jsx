@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { ListRow } from '../../../components/ListRow';
+import { useAction } from '../../../components/useAction';
+import { formatDayAndTime } from '../../../i18n/formatDates';
+import { confirmWithdrawal } from '../store/connectionActions';
+
+export const SentRequestRow = ({ connection, onWithdrawn }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { member, activeAt } = connection;
+  const [withdrawRequest, isWithdrawing] = useAction(async () => {
+    if (await confirmWithdrawal(connection)) onWithdrawn?.();
+  });
+  return (
+    <ListRow
+      leading={<Avatar member={member} size={58} />}
+      title={member.displayName}
+      subtitle={t('connections.sent.time', {
+        time: formatDayAndTime(activeAt),
+      })}
+      onPress={() => navigation.navigate('Member', { memberId: member.id })}
+      trailing={
+        <Button
+          variant="soft"
+          isCompact
+          label={t('connections.withdraw.label')}
+          requiresConnection
+          isLoading={isWithdrawing}
+          onPress={withdrawRequest}
+        />
+      }
+    />
+  );
+};

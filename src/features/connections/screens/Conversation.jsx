@@ -1,0 +1,30 @@
+import { Header } from '../../../components/Header';
+import { ResourceState } from '../../../components/ResourceState';
+import { Screen, ScrollContent } from '../../../components/Screen';
+import { Chat } from '../../chat/screens/Chat';
+import { SelfieGate } from '../../selfie-gate/screens/SelfieGate';
+import { useConnection } from '../store/useConnection';
+import { EndedConversation } from './EndedConversation';
+import { Request } from './Request';
+
+const SCREENS_BY_STATE = {
+  pending: Request,
+  selfiePending: SelfieGate,
+  verified: Chat,
+  unavailable: EndedConversation,
+};
+
+export const Conversation = ({ route }) => {
+  const resource = useConnection(route.params.connectionId);
+  const connection = resource.data;
+  if (!connection)
+    return (
+      <Screen header={<Header />}>
+        <ScrollContent>
+          <ResourceState resource={resource} />
+        </ScrollContent>
+      </Screen>
+    );
+  const StateScreen = SCREENS_BY_STATE[connection.state];
+  return <StateScreen key={connection.id} connection={connection} />;
+};
