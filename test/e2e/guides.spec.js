@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { addDays, toUtcDate } from '../../common/dates.js';
 import { expect, test } from './support/fixtures.js';
 import {
   closeGuide,
@@ -88,6 +90,26 @@ test('Late arrival', async ({ openPhone, server }) => {
     await expect(phone.getText('Mi porti a questo indirizzo')).toBeVisible();
     await expect(phone.getText('Via Margutta')).toBeVisible();
   });
+});
+
+test('The guide of her next trip is stored without being opened', async ({
+  openPhone,
+  server,
+}) => {
+  const member = await server.createMember();
+  const startDate = addDays(toUtcDate(Date.now()), 10);
+  await member.put(`/v1/trips/${randomUUID()}`, {
+    cityId: await server.findCityId('Rome'),
+    startDate,
+    endDate: startDate,
+    purpose: 'leisure',
+    visibility: 'private',
+  });
+  const phone = await openPhone({ member });
+  await phone.openTab('Guides');
+
+  await expect(phone.getText('Your next trip')).toBeVisible();
+  await expect(phone.getButton('On this phone. Remove Rome')).toBeVisible();
 });
 
 test('The city clock ignores the time zone of the phone', async ({

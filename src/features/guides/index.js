@@ -1,3 +1,4 @@
+import { TripGuideLoader } from './components/TripGuideLoader';
 import strings from './en.json';
 import { City } from './screens/City';
 import { CitySearch } from './screens/CitySearch';
@@ -25,5 +26,6 @@ export default {
     },
     member: { SavedPlaces },
   },
+  MemberEffects: TripGuideLoader,
   outboxSenders: { savedPlace: sendSavedPlace },
 };

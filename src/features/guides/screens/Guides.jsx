@@ -3,6 +3,7 @@ import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { CityGrid } from '../components/CityGrid';
+import { NextTrip } from '../components/NextTrip';
 
 export const Guides = ({ navigation }) => {
   const { t } = useTranslation();
@@ -23,7 +24,9 @@ export const Guides = ({ navigation }) => {
         </Header>
       }
     >
-      <CityGrid />
+      <CityGrid>
+        <NextTrip />
+      </CityGrid>
     </Screen>
   );
 };
