@@ -47,3 +47,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

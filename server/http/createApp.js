@@ -1,5 +1,6 @@
 import express from 'express';
 import helmet from 'helmet';
+import { API_HEADER } from '../../common/apiHeader.js';
 import { UUID_PATTERN } from '../../common/schemas/fields.js';
 import { assertAccess, authenticateToken, readBearerToken } from './access.js';
 import { NotFoundError, toApiError } from './errors.js';
@@ -24,12 +25,16 @@ const createRequestLogger = logger => (request, response, next) => {
   next();
 };
 
+const setApiHeaders = (_request, response, next) => {
+  response.set({ [API_HEADER]: '1', 'Cache-Control': 'no-store' });
+  next();
+};
+
 // Runs before the body is read, so an unauthorized upload is never buffered.
 const createGuard =
   (route, { db }) =>
   async (request, response, next) => {
     const { params } = request;
-    response.set('Cache-Control', 'no-store');
     for (const [name, value] of Object.entries(params)) {
       if (!UUID_PATTERN.test(value)) throw new NotFoundError(name);
     }
@@ -66,7 +71,7 @@ export const createApp = (routes, context) => {
   const app = express();
   app.set('trust proxy', context.settings.trustedProxyCount);
   app.set('etag', false);
-  app.use(helmet(), createRequestLogger(context.logger));
+  app.use(helmet(), setApiHeaders, createRequestLogger(context.logger));
 
   for (const route of routes) {
     const bodyParsers = route.body ? [route.parseBody ?? parseJsonBody] : [];

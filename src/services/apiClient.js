@@ -1,14 +1,13 @@
 import axios from 'axios';
+import { API_HEADER } from '../../common/apiHeader';
 import { ServiceError } from './ServiceError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-// A captive portal or a gateway answers with its own page, under any status code.
-const isApiResponse = ({ status, data }) => {
-  if (status === 204 || status === 304) return true;
-  const isJsonObject = typeof data === 'object' && data !== null;
-  return isJsonObject && (status < 300 || typeof data.error?.code === 'string');
-};
+// axios leaves a truncated JSON body as a string.
+const isApiResponse = ({ status, headers, data }) =>
+  Boolean(headers[API_HEADER]) &&
+  (status === 204 || status === 304 || typeof data === 'object');
 
 /** `adapter` replaces the axios transport. Every method resolves to the response body or throws a ServiceError. */
 export const createApiClient = ({

@@ -102,12 +102,12 @@ test('a newer guide replaces the stored one', async () => {
 test.each([
   [
     'an update that is cut off halfway',
-    JSON.stringify(buildGuide(LISBON, 'Graça')).slice(0, 150),
+    { data: JSON.stringify(buildGuide(LISBON, 'Graça')).slice(0, 150) },
   ],
-  ['a Wi-Fi login page', '<html>Log in</html>'],
-  ['JSON that is not a guide', { login: 'required' }],
-])('%s leaves the stored guide whole', async (_description, data) => {
-  await restartApp({ [LISBON_ROUTE]: () => ({ data }) });
+  ['a Wi-Fi login page', { data: '<html>Log in</html>', headers: {} }],
+  ['JSON from a captive portal', { data: { login: 'required' }, headers: {} }],
+])('%s leaves the stored guide whole', async (_description, reply) => {
+  await restartApp({ [LISBON_ROUTE]: () => reply });
   await openGuide('Lisbon');
   await screen.unmountAsync();
   device.network.setHasNetwork(false);

@@ -1,5 +1,3 @@
-import { mkdir } from 'node:fs/promises';
-import sharp from 'sharp';
 import { test } from '../e2e/support/fixtures.js';
 import { tours, waitForIdleScreen } from './tours.js';
 
@@ -7,10 +5,7 @@ const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'docs/screens';
 
 const saveScreenshot = async ({ page }, screenName) => {
   await waitForIdleScreen(page);
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await sharp(await page.screenshot())
-    .png({ palette: true, effort: 2 })
-    .toFile(`${OUTPUT_DIRECTORY}/${screenName}.png`);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${screenName}.png` });
 };
 
 test.use({ serverOptions: { template: 'demo' } });

@@ -1,3 +1,5 @@
+import { API_HEADER } from '../../../common/apiHeader';
+
 export const FIXED_CODE = '204817';
 
 export const LISBON = {
@@ -36,7 +38,7 @@ export const buildErrorReply = (status, code) => ({
 
 /**
  * A fake server that signs in a fixed user, as an axios adapter. `handlers` maps "METHOD /path" to a
- * function from the request to `{ status?, data }`; a handler that throws is a network failure.
+ * function from the request to `{ status?, headers?, data }`; a handler that throws is a network failure.
  */
 export const createFakeAccountsServer = ({
   account = FIXED_ACCOUNT,
@@ -65,10 +67,14 @@ export const createFakeAccountsServer = ({
         typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     };
     requests.push(request);
-    const { status = 200, data } = handlers[route]
+    const {
+      status = 200,
+      data,
+      headers = { [API_HEADER]: '1' },
+    } = handlers[route]
       ? await handlers[route](request)
       : buildErrorReply(404, 'notFound');
-    return { status, data, headers: {}, config };
+    return { status, data, headers, config };
   };
 
   return { account, requests, handlers, httpAdapter };

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { createResource } from '../../../services/resource';
 import { getApi } from '../../../services/runtime';
-import { ServiceError } from '../../../services/ServiceError';
 
 export const useFeaturedCities = createResource({
   name: 'featuredCities',
@@ -14,15 +13,10 @@ const loadGuide = async (cityId, storedGuide) => {
   const headers = storedGuide && {
     'If-None-Match': `W/"${storedGuide.version}"`,
   };
-  const guide =
-    (await getApi().get(`/v1/guides/${cityId}`, { headers })) ?? storedGuide;
-  // Some captive portals answer with JSON, which must not replace a stored guide.
-  if (guide?.city?.id !== cityId)
-    throw new ServiceError({
-      code: 'unreachable',
-      message: `Response is not the guide of city ${cityId}`,
-    });
-  return guide;
+  // The response is null for a 304.
+  return (
+    (await getApi().get(`/v1/guides/${cityId}`, { headers })) ?? storedGuide
+  );
 };
 
 export const useGuide = createResource({
