@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createDeal } from '../support/deals.js';
+import { addTrip } from '../support/matching.js';
 import { setUpServer } from './support/setUpServer.js';
 
 const server = setUpServer();
@@ -73,17 +74,12 @@ describe('the list', () => {
 describe('the order of cities', () => {
   const DEFAULT_ORDER = ['Lisbon', 'Berlin', 'Rome', 'Seoul'];
 
-  const insertTrip = async ({ traveler = member, city, startDate, endDate }) =>
-    server.db.query(
-      `INSERT INTO trips (user_id, city_id, start_date, end_date, purpose, visibility)
-       VALUES ($1, $2, $3, $4, 'leisure', 'private')`,
-      [
-        traveler.id,
-        await server.findCityId(city),
-        startDate,
-        endDate ?? startDate,
-      ],
-    );
+  const insertTrip = ({
+    traveler = member,
+    city,
+    startDate,
+    endDate = startDate,
+  }) => addTrip(server, traveler, { city, startDate, endDate });
 
   beforeEach(() =>
     Promise.all(DEFAULT_ORDER.map(city => createDeal(server, { city }))),

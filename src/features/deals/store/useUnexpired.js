@@ -1,12 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
+import { subscribeToClock } from '../../../services/clock';
 
 const NO_ITEMS = [];
-const CHECK_INTERVAL_MS = 5000;
-
-const subscribeToClock = listener => {
-  const timer = setInterval(listener, CHECK_INTERVAL_MS);
-  return () => clearInterval(timer);
-};
 
 // The server converts the city's midnight to `expiresAt`, because Hermes lacks reliable time zones.
 export const hasExpired = ({ expiresAt }) =>
