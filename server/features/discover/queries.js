@@ -15,7 +15,7 @@ const CARD_COLUMNS = `${buildMemberJson('member')} AS member,
 export const MATCH_COLUMNS = `candidate.*, ${selectCityJson('candidate.city_id')} AS city,
   ${CARD_COLUMNS}`;
 
-const CARD_ORDER = 'sort_score DESC, shared_day_count DESC, member_id';
+export const CARD_ORDER = 'sort_score DESC, shared_day_count DESC, member_id';
 
 // Candidates are ranked from the covering indexes alone. LIMIT 1 forces a nested loop over them in
 // that order, so profiles and blocks are read only until the page is full.

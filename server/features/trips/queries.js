@@ -61,14 +61,6 @@ export const upsertTrip = (
     [userId, now, tripId, cityId, startDate, endDate, purpose, visibility],
   );
 
-/** A postcard links only to an ended trip to its own city, and an edit of the trip can change both. */
-export const unlinkOutdatedPostcards = (db, { userId, trip }) =>
-  db.query(
-    `UPDATE postcards SET trip_id = NULL
-     WHERE user_id = $1 AND trip_id = $2 AND (city_id <> $3 OR NOT $4)`,
-    [userId, trip.id, trip.city.id, trip.isPast],
-  );
-
 export const deleteTrip = (db, { userId, tripId }) =>
   db.query('DELETE FROM trips WHERE user_id = $1 AND id = $2', [
     userId,

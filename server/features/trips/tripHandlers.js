@@ -11,7 +11,6 @@ import {
   listTrips,
   listVisiblePastTrips,
   lockProfile,
-  unlinkOutdatedPostcards,
   upsertTrip,
 } from './queries.js';
 import { serializePastTrip, serializeTrip } from './serializers.js';
@@ -53,7 +52,6 @@ export const saveTrip = ({ user, params, body }, { db, clock }) =>
     if (!trip) throw new NotFoundError('Trip');
     // Counted after the write, so that an edit or a retry at the limit is accepted.
     assertTripLimits(await countTrips(transaction, { userId, now }));
-    await unlinkOutdatedPostcards(transaction, { userId, trip });
     return { trip: serializeTrip(trip) };
   });
 
