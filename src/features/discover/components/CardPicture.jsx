@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MemberPhoto } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Scrim } from '../../../components/Gradient';
+import { Text } from '../../../components/Text';
+import { RADIUS, SPACE } from '../../../constants/theme';
+import { formatCity, joinDetails } from '../../../i18n/formatText';
+
+export const CardPicture = ({ member, score }) => {
+  const { t } = useTranslation();
+  const { displayName, homeCity, personalityType } = member;
+  return (
+    <View style={styles.picture}>
+      {/* The key keeps a recycled card from showing the previous member's photo. */}
+      <MemberPhoto key={member.id} member={member} />
+      <View>
+        <Scrim height="100%" />
+        <View style={styles.caption}>
+          <Text variant="heading" color="white" numberOfLines={2}>
+            {displayName}
+          </Text>
+          <Text color="white" numberOfLines={2}>
+            {joinDetails(
+              formatCity(homeCity),
+              personalityType && t(`personalities.${personalityType}.name`),
+            )}
+          </Text>
+        </View>
+      </View>
+      {score !== null && (
+        <Badge
+          tone="rose"
+          icon="sparkles"
+          label={t('discover.score', { score })}
+          style={styles.score}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  picture: {
+    width: '100%',
+    aspectRatio: 1.2,
+    justifyContent: 'flex-end',
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    overflow: 'hidden',
+  },
+  caption: {
+    paddingTop: SPACE.xxl,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.md,
+  },
+  score: { position: 'absolute', top: SPACE.md, left: SPACE.md },
+});
