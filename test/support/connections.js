@@ -1,5 +1,6 @@
 import { insertConnection } from '../../dev/demo/insertConnection.js';
 import { uploadImage } from './images.js';
+import { waitForJobs } from './waitUntil.js';
 
 /** Inserts a connection in `state`, without selfies, and returns its id. */
 export const createConnection = (server, requester, addressee, state) =>
@@ -37,3 +38,16 @@ export const getStoredState = async (server, connectionId) => {
   );
   return rows[0].state;
 };
+
+/** Returns the payloads pushed to `member`, once the queue is empty. */
+export const listPushes = async (server, member) => {
+  await waitForJobs(server.db);
+  return server.pushGateway.sentPushes
+    .filter(({ userId }) => userId === member.id)
+    .map(({ payload }) => payload);
+};
+
+export const listRequests = async (member, direction) =>
+  (await member.get(`/v1/requests?direction=${direction}`)).body.items;
+
+export const getBadges = async member => (await member.get('/v1/badges')).body;

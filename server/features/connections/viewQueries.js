@@ -76,8 +76,8 @@ const COUNT_BADGES = {
     SELECT count(*) FILTER (WHERE is_request) AS request_count,
       count(*) FILTER (WHERE is_own_turn) AS gate_count,
       coalesce(sum(unread_count), 0)::bigint AS unread_count
-    FROM counts
-    WHERE (is_request OR is_own_turn OR unread_count > 0) AND can_see($1, member_id)`,
+    FROM counts JOIN visible_members($1) member ON member.id = counts.member_id
+    WHERE is_request OR is_own_turn OR unread_count > 0`,
 };
 
 export const findConnectionView = (db, { viewerId, connectionId }) =>

@@ -4,7 +4,8 @@ import {
   decodeCursor,
   timeCursorSchema,
 } from '../../http/pagination.js';
-import { findMatch } from '../discover/findMatch.js';
+import { listBestMatches } from '../discover/queries.js';
+import { serializeMatch } from '../discover/serializers.js';
 import { isUnavailable, serializeConnection } from './serializers.js';
 import {
   countBadges,
@@ -19,15 +20,27 @@ const PAGE_OPTIONS = {
 };
 
 // The match is never stored, so a trip that was since hidden or deleted is not shown.
-const addMatch = async ({ db, clock }, { viewerId, view }) => {
-  if (view.state !== 'pending' || view.isRequester) return view;
-  const match = await findMatch(db, {
-    viewerId,
-    memberId: view.memberId,
-    kind: view.kind,
-    now: clock.now(),
-  });
-  return { ...view, match };
+const addMatches = async ({ db, clock }, { viewerId, views }) => {
+  const requests = views.filter(
+    view => view.state === 'pending' && !view.isRequester,
+  );
+  const matchesByMemberId = new Map();
+  for (const kind of new Set(requests.map(view => view.kind))) {
+    const rows = await listBestMatches(db, {
+      viewerId,
+      memberIds: requests
+        .filter(view => view.kind === kind)
+        .map(view => view.memberId),
+      kind,
+      now: clock.now(),
+    });
+    for (const row of rows)
+      matchesByMemberId.set(row.member.id, serializeMatch(row));
+  }
+  return views.map(view => ({
+    ...view,
+    match: matchesByMemberId.get(view.memberId),
+  }));
 };
 
 /** Returns the response body `{ connection }`, as `viewerId` may know it. */
@@ -35,9 +48,11 @@ export const loadConnection = async (context, { viewerId, connectionId }) => {
   const view = await findConnectionView(context.db, { viewerId, connectionId });
   if (!view || (view.state === 'pending' && !view.member))
     throw new NotFoundError('Connection');
-  const connection = serializeConnection(
-    await addMatch(context, { viewerId, view }),
-  );
+  const [viewWithMatch] = await addMatches(context, {
+    viewerId,
+    views: [view],
+  });
+  const connection = serializeConnection(viewWithMatch);
   // Without the id, a member could escape a report by blocking first.
   if (isUnavailable(view)) connection.reportableMemberId = view.memberId;
   return { connection };
@@ -60,9 +75,10 @@ export const readRequests = async ({ user, query }, context) => {
     cursor: decodeCursor(query.cursor, timeCursorSchema),
     isRequester: query.direction === 'sent',
   });
-  const viewsWithMatches = await Promise.all(
-    views.map(view => addMatch(context, { viewerId: user.id, view })),
-  );
+  const viewsWithMatches = await addMatches(context, {
+    viewerId: user.id,
+    views,
+  });
   return buildPage(viewsWithMatches, PAGE_OPTIONS);
 };
 

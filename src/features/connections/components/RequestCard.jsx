@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MemberPhoto } from '../../../components/Avatar';
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { Scrim } from '../../../components/Gradient';
 import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
@@ -17,13 +14,14 @@ import {
   SPACE,
 } from '../../../constants/theme';
 import { formatDayAndTime } from '../../../i18n/formatDates';
-import { formatCity, joinDetails } from '../../../i18n/formatText';
+import { CardPicture } from '../../discover/components/CardPicture';
 import { MatchReason } from '../../discover/components/MatchReason';
 import {
   acceptRequest,
   confirmDecline,
   openConversation,
 } from '../store/connectionActions';
+import { MemberMenuButton } from './MemberMenuButton';
 
 export const AcceptanceNotice = ({ style }) => {
   const { t } = useTranslation();
@@ -54,28 +52,8 @@ export const RequestCard = ({ connection, onDeclined }) => {
     <View style={styles.card}>
       <Touchable
         onPress={() => navigation.navigate('Member', { memberId: member.id })}
-        style={styles.picture}
       >
-        <MemberPhoto member={member} />
-        <Scrim />
-        {match && (
-          <Badge
-            tone="rose"
-            icon="sparkles"
-            label={t('connections.received.score', match)}
-            style={styles.score}
-          />
-        )}
-        <Text variant="heading" color="white" numberOfLines={2}>
-          {member.displayName}
-        </Text>
-        <Text variant="caption" color="white">
-          {joinDetails(
-            formatCity(member.homeCity),
-            member.personalityType &&
-              t(`personalities.${member.personalityType}.name`),
-          )}
-        </Text>
+        <CardPicture member={member} score={match?.score ?? null} />
       </Touchable>
       <Column gap="md" style={styles.details}>
         {match ? (
@@ -104,6 +82,7 @@ export const RequestCard = ({ connection, onDeclined }) => {
             onPress={handleDecline}
             style={styles.action}
           />
+          <MemberMenuButton member={member} />
         </Row>
       </Column>
     </View>
@@ -113,12 +92,9 @@ export const RequestCard = ({ connection, onDeclined }) => {
 const useStyles = createStyles(colors => ({
   card: {
     borderRadius: RADIUS.lg,
-    overflow: 'hidden',
     backgroundColor: colors.surface,
     boxShadow: CARD_SHADOW,
   },
-  picture: { height: 260, padding: SPACE.lg, justifyContent: 'flex-end' },
-  score: { position: 'absolute', top: SPACE.md, left: SPACE.md },
   details: { padding: SPACE.lg },
   action: { flex: 1 },
 }));

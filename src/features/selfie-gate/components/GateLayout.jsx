@@ -5,6 +5,7 @@ import { Column } from '../../../components/Layout';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { createStyles, RADIUS, SPACE } from '../../../constants/theme';
+import { MemberMenuButton } from '../../connections/components/MemberMenuButton';
 import { GateSteps } from './GateSteps';
 
 export const GateLayout = ({
@@ -21,7 +22,9 @@ export const GateLayout = ({
         <Header
           title={t('gate.title')}
           subtitle={t('gate.subtitle', { name: member.displayName })}
-        ></Header>
+        >
+          <MemberMenuButton member={member} />
+        </Header>
       }
       footer={footer}
     >
