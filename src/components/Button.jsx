@@ -82,6 +82,6 @@ const useStyles = createStyles(colors => ({
   outline: { borderWidth: 1, borderColor: colors.primary },
   soft: { backgroundColor: colors.primaryTint },
   danger: { backgroundColor: colors.errorTint },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   compactLabel: { fontSize: 15 },
 }));

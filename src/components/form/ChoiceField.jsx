@@ -21,7 +21,12 @@ export const ChoiceField = ({
     onPress: () => field.onChange(option.value),
   });
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={fieldState.error}
+      isTall={!isCompact}
+    >
       {isCompact ? (
         <Row role="radiogroup" aria-label={label} wrap>
           {options.map(option => (

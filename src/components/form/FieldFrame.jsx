@@ -4,8 +4,11 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
-/** A field's label, hint and error. `error` is a react-hook-form field error; `aside` follows the label. */
-export const FieldFrame = ({ label, aside, hint, error, children }) => {
+/**
+ * A field's label, hint and error. `error` is a react-hook-form field error; `aside` follows the label.
+ * `isTall` puts the error above the control, where it stays in view.
+ */
+export const FieldFrame = ({ label, aside, hint, error, isTall, children }) => {
   const styles = useFieldStyles();
   return (
     <Column gap="sm">
@@ -21,7 +24,7 @@ export const FieldFrame = ({ label, aside, hint, error, children }) => {
           )}
         </Row>
       )}
-      {children}
+      {!isTall && children}
       {error?.message && (
         <Row role="alert" gap="xs" align="flex-start">
           <Icon name="alert-circle" size={16} color="error" />
@@ -30,6 +33,7 @@ export const FieldFrame = ({ label, aside, hint, error, children }) => {
           </Text>
         </Row>
       )}
+      {isTall && children}
       {hint && !error && (
         <Text variant="caption" color="muted">
           {hint}

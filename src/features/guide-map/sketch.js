@@ -1,24 +1,49 @@
 import { polygonCentroid, polygonHull } from 'd3-polygon';
+import { measureDistanceMeters } from '../../../common/geo';
 import { buildCircle, getMetersPerPoint } from './geometry';
 
-const AREA_MARGIN = { radiusMeters: 130, pointCount: 20 };
+const MIN_MARGIN_METERS = 130;
+const MAX_MARGIN_METERS = 600;
+const CIRCLE_POINT_COUNT = 24;
 const MAX_ZOOM = 22;
 
-/** Returns `{ id, name, outline, labelPoint }` for each neighborhood: a rounded hull around its places. */
+// The margin grows with the distance to the next neighborhood, so areas suit dense and sprawling cities.
+const calculateMarginMeters = (neighborhood, neighborhoods) => {
+  const distances = neighborhoods
+    .filter(other => other !== neighborhood)
+    .map(other => measureDistanceMeters(neighborhood, other));
+  return Math.max(
+    MIN_MARGIN_METERS,
+    Math.min(MAX_MARGIN_METERS, Math.min(...distances) / 4),
+  );
+};
+
+/** Returns `{ name, outline, labelPoint }` for each neighborhood: a rounded hull around its places. */
 export const buildNeighborhoodAreas = places => {
+  const neighborhoods = places.filter(
+    place => place.section === 'neighborhood',
+  );
   const positionsById = new Map(
-    places
-      .filter(place => place.section === 'neighborhood')
-      .map(neighborhood => [neighborhood.id, [neighborhood]]),
+    neighborhoods.map(neighborhood => [neighborhood.id, [neighborhood]]),
   );
   for (const place of places)
     positionsById.get(place.neighborhoodId)?.push(place);
-  return [...positionsById.values()].map(positions => {
-    const [{ id, name }] = positions;
+
+  return neighborhoods.map(neighborhood => {
+    const margin = {
+      radiusMeters: calculateMarginMeters(neighborhood, neighborhoods),
+      pointCount: CIRCLE_POINT_COUNT,
+    };
     const outline = polygonHull(
-      positions.flatMap(position => buildCircle(position, AREA_MARGIN)),
+      positionsById
+        .get(neighborhood.id)
+        .flatMap(position => buildCircle(position, margin)),
     );
-    return { id, name, outline, labelPoint: polygonCentroid(outline) };
+    return {
+      name: neighborhood.name,
+      outline,
+      labelPoint: polygonCentroid(outline),
+    };
   });
 };
 
