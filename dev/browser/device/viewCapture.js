@@ -17,8 +17,10 @@ const revealImageElements = (_document, element) => {
 
 export const viewCapture = {
   captureView: async ({ current: element }, { width, height }) => {
+    const bounds = element.getBoundingClientRect();
+    const scale = width / bounds.width;
     const capture = await html2canvas(element, {
-      scale: width / element.getBoundingClientRect().width,
+      scale,
       logging: false,
       ignoreElements: other =>
         document.body.contains(other) &&
@@ -26,12 +28,15 @@ export const viewCapture = {
         !element.contains(other),
       onclone: revealImageElements,
     });
-    // html2canvas rounds its size up, which can add a blank row.
     const canvas = Object.assign(document.createElement('canvas'), {
       width,
       height,
     });
-    canvas.getContext('2d').drawImage(capture, 0, 0);
+    // html2canvas rounds its size up, which adds blank rows.
+    const paintedHeight = Math.floor(bounds.height * scale);
+    canvas
+      .getContext('2d')
+      .drawImage(capture, 0, 0, width, paintedHeight, 0, 0, width, height);
     const type = 'image/jpeg';
     return { uri: canvas.toDataURL(type, JPEG_QUALITY), type, width, height };
   },

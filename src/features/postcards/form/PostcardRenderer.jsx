@@ -6,6 +6,7 @@ import { ServiceError } from '../../../services/ServiceError';
 import { PostcardCanvas } from '../templates/PostcardCanvas';
 
 const PHOTO_TIMEOUT_MS = 20_000;
+const LAYOUT_SETTLE_MS = 150;
 
 /** `waitForPhoto` resolves to true once the photo has loaded, or to false on an error or timeout. */
 const createPhotoLoadTracker = () => {
@@ -31,17 +32,20 @@ const createPhotoLoadTracker = () => {
   };
 };
 
-const waitForFrame = () =>
-  new Promise(resolve => requestAnimationFrame(resolve));
-
-const measureAspectRatio = view =>
-  new Promise(resolve =>
-    view.measure((_x, _y, width, height) => resolve(width / height)),
-  );
+/** Text shrinks over several layout passes. Resolves to the layout once it has stopped changing. */
+const waitForStableLayout = async layoutRef => {
+  let layout;
+  do {
+    layout = layoutRef.current;
+    await new Promise(resolve => setTimeout(resolve, LAYOUT_SETTLE_MS));
+  } while (layout !== layoutRef.current);
+  return layout;
+};
 
 const OffscreenCanvas = ({ ref, ...canvasProps }) => {
   const { scale: pixelRatio } = useWindowDimensions();
   const viewRef = useRef(null);
+  const layoutRef = useRef(null);
   const [photoLoad] = useState(createPhotoLoadTracker);
 
   const renderImage = async () => {
@@ -50,22 +54,28 @@ const OffscreenCanvas = ({ ref, ...canvasProps }) => {
         code: 'postcardPhotoUnavailable',
         message: 'Postcard photo did not load',
       });
-    await waitForFrame();
-    if (!viewRef.current)
+    const layout = await waitForStableLayout(layoutRef);
+    if (!layout || !viewRef.current)
       throw new ServiceError({
         code: 'renderFailed',
-        message: 'Postcard photo or template changed before the capture',
+        message: 'Postcard canvas is unmounted or has no layout',
       });
-    const aspectRatio = await measureAspectRatio(viewRef.current);
     return getDevice().viewCapture.captureView(viewRef, {
       width: RENDER_WIDTH,
-      height: Math.round(RENDER_WIDTH / aspectRatio),
+      height: Math.floor((RENDER_WIDTH * layout.height) / layout.width),
     });
   };
   useImperativeHandle(ref, () => ({ renderImage }));
 
   return (
-    <View ref={viewRef} collapsable={false} style={styles.offscreen}>
+    <View
+      ref={viewRef}
+      collapsable={false}
+      onLayout={({ nativeEvent }) => {
+        layoutRef.current = nativeEvent.layout;
+      }}
+      style={styles.offscreen}
+    >
       <PostcardCanvas
         {...canvasProps}
         width={RENDER_WIDTH / pixelRatio}

@@ -28,8 +28,8 @@ const PERFORATED_PATH = [
   'z',
 ].join('');
 
-const WAVES_PATH = [56, 62, 68, 74]
-  .map(y => `M2 ${y}q5.5 -4 11 0t11 0t11 0t11 0`)
+const WAVES_PATH = [17, 23, 29, 35]
+  .map(y => `M14 ${y}q5.5 -4 11 0t11 0t11 0`)
   .join('');
 
 /** An SVG whose `width`, `height` and coordinates are in design units. */
@@ -85,12 +85,12 @@ export const PostmarkedStamp = () => (
       <Wren />
     </G>
     <G fill="none" stroke={PALETTE.postmark} strokeLinecap="round">
-      <Circle cx={69} cy={65} r={20} strokeWidth={1.3} />
-      <Circle cx={69} cy={65} r={15.5} strokeDasharray="0.4 2.85" />
+      <Circle cx={70} cy={26} r={20} strokeWidth={1.3} />
+      <Circle cx={70} cy={26} r={15.5} strokeDasharray="0.4 2.85" />
       <Path d={WAVES_PATH} strokeWidth={1.2} />
     </G>
     <Path
-      d="M69 56l2.3 6.7l6.7 2.3l-6.7 2.3l-2.3 6.7l-2.3 -6.7l-6.7 -2.3l6.7 -2.3z"
+      d="M70 17l2.3 6.7l6.7 2.3l-6.7 2.3l-2.3 6.7l-2.3 -6.7l-6.7 -2.3l6.7 -2.3z"
       fill={PALETTE.postmark}
     />
   </ScaledSvg>

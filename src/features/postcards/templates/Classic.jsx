@@ -10,7 +10,7 @@ const TEXT_WIDTH = 304;
 const CAPITAL_EM_WIDTH = 0.74;
 
 const getTitleSize = cityName =>
-  Math.min(Math.max(TEXT_WIDTH / (cityName.length * CAPITAL_EM_WIDTH), 22), 50);
+  Math.min(Math.max(TEXT_WIDTH / (cityName.length * CAPITAL_EM_WIDTH), 22), 44);
 
 /** A large-letter souvenir card. */
 export const Classic = ({ city, caption, photoElement }) => {
@@ -27,7 +27,7 @@ export const Classic = ({ city, caption, photoElement }) => {
         >
           <PrintedText
             text={t('postcards.artwork.greeting')}
-            fontSize={25}
+            fontSize={23}
             style={styles.greeting}
           />
           <PrintedText
@@ -61,12 +61,12 @@ const useStyles = createScaledStyles({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingTop: 30,
+    paddingTop: 24,
     paddingBottom: 6,
     paddingHorizontal: 12,
   },
   greeting: {
-    marginBottom: -6,
+    marginBottom: -3,
     fontFamily: FONTS.handwriting,
     color: PALETTE.greeting,
     textAlign: 'center',

@@ -17,6 +17,7 @@ const ShrinkingText = ({ initialSize, maxHeight, style, children }) => {
   return (
     <Text
       allowFontScaling={false}
+      lineBreakStrategyIOS="hangul-word"
       onLayout={handleLayout}
       style={[style, { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }]}
     >

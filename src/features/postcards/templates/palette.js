@@ -5,7 +5,7 @@ export const CLASSIC_PALETTE = {
   shade: [
     'rgba(34, 14, 40, 0)',
     'rgba(34, 14, 40, 0.5)',
-    'rgba(34, 14, 40, 0.78)',
+    'rgba(34, 14, 40, 0.7)',
   ],
   greeting: '#FFFFFF',
   title: '#FFF1CF',

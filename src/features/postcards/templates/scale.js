@@ -7,26 +7,22 @@ export const ScaleContext = createContext(1);
 
 export const useScale = () => useContext(ScaleContext);
 
-const mapValues = (object, mapValue) =>
+const scaleLengths = (object, scale) =>
   Object.fromEntries(
-    Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]),
-  );
-
-const scaleStyle = (style, scale) =>
-  mapValues(style, (value, property) =>
-    typeof value === 'number' && !UNITLESS_PROPERTIES.includes(property)
-      ? value * scale
-      : value,
+    Object.entries(object).map(([key, value]) => {
+      if (value.constructor === Object)
+        return [key, scaleLengths(value, scale)];
+      const isLength =
+        typeof value === 'number' && !UNITLESS_PROPERTIES.includes(key);
+      return [key, isLength ? value * scale : value];
+    }),
   );
 
 /** Returns a hook that gives `designStyles` with every length converted from design units to points. */
 export const createScaledStyles = designStyles => {
   const useStyles = () => {
     const scale = useScale();
-    return useMemo(
-      () => mapValues(designStyles, style => scaleStyle(style, scale)),
-      [scale],
-    );
+    return useMemo(() => scaleLengths(designStyles, scale), [scale]);
   };
   return useStyles;
 };
