@@ -34,6 +34,8 @@ export const bindHandlers = (socket, handlers, context) => {
   const runEvent = async request => {
     const { handler, acknowledge } = request;
     try {
+      // A client repeats its unacknowledged events on its next socket.
+      if (!socket.connected) return;
       const payload = parseInput(handler.schema, request.payload);
       if (!handler.checksSession) await authorizeSocket(context.db, socket);
       const result = await handler.handle(
