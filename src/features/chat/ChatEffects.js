@@ -7,6 +7,7 @@ import { refreshResources } from '../../services/resource';
 import { getServices } from '../../services/runtime';
 import { useSession } from '../../services/session';
 import { refreshAccount } from '../sign-in/store/sessionActions';
+import { eraseIfClosed, watchClosedChats } from './store/closedChats';
 import { receiveMessage, receiveReadReceipt } from './store/useTimeline';
 
 const LISTENERS = {
@@ -17,6 +18,7 @@ const LISTENERS = {
   [CHAT_STATUS_EVENTS.refused]: refreshAccount,
   [SOCKET_EVENTS.accountChanged]: refreshAccount,
   [SOCKET_EVENTS.syncRequired]: refreshResources,
+  [SOCKET_EVENTS.connectionsChanged]: eraseIfClosed,
   [SOCKET_EVENTS.messageNew]: receiveMessage,
   [SOCKET_EVENTS.messageRead]: receiveReadReceipt,
 };
@@ -39,6 +41,8 @@ export const ChatEffects = () => {
     chat.connect(token);
     return chat.disconnect;
   }, [token, isOnline]);
+
+  useEffect(watchClosedChats, []);
 
   return null;
 };

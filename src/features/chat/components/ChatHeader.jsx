@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar';
 import { HeaderBar } from '../../../components/Header';
 import { Icon } from '../../../components/Icon';
-import { BackButton } from '../../../components/IconButton';
+import { BackButton, IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles, SPACE } from '../../../constants/theme';
+import { showMemberMenu } from '../../safety/memberActions';
 
-export const ChatHeader = ({ connection: { member } }) => {
+export const ChatHeader = ({ connection: { id: connectionId, member } }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -39,6 +40,13 @@ export const ChatHeader = ({ connection: { member } }) => {
           </Row>
         </Column>
       </Touchable>
+      <IconButton
+        icon="ellipsis-vertical"
+        label={t('common.more')}
+        onPress={() =>
+          showMemberMenu({ navigation, member, connectionId, source: 'chat' })
+        }
+      />
     </HeaderBar>
   );
 };

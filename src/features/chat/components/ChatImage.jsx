@@ -1,21 +1,19 @@
+import { Image } from 'react-native';
 import { RemoteImage } from '../../../components/RemoteImage';
-import { getDevice } from '../../../services/runtime';
 
 /** `image` is a stored image with `imageUrl`, or a photo that is still on the phone. */
-export const ChatImage = ({ image, size, resizeMode = 'cover', ...props }) => {
-  const device = getDevice();
-  return image.imageUrl ? (
+export const ChatImage = ({ image, size, label, ...props }) =>
+  image.imageUrl ? (
     <RemoteImage
       imageUrl={image.imageUrl}
       size={size}
-      resizeMode={resizeMode}
+      label={label}
       {...props}
     />
   ) : (
-    <device.Image
+    <Image
       source={{ uri: image.uri }}
-      resizeMode={resizeMode}
+      {...(label && { role: 'img', 'aria-label': label, accessible: true })}
       {...props}
     />
   );
-};

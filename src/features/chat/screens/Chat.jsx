@@ -21,10 +21,8 @@ export const Chat = ({ connection }) => {
     [timeline, outboxItems, member.id],
   );
 
-  // The key keeps a draft or a photo from following her into another chat.
   return (
     <Screen
-      key={connectionId}
       header={<ChatHeader connection={connection} />}
       offlineMessage={t('chat.offline')}
       footer={

@@ -5,17 +5,17 @@ import { SOCKET_EVENTS } from '../../../../common/events';
 import { CHAT_STATUS_EVENTS } from '../../../services/chat';
 import { getServices } from '../../../services/runtime';
 import { logUnexpectedError } from '../../../services/ServiceError';
+import { subscribeToEvents } from '../../connections/store/liveUpdates';
 
 /** Sends `request` now, and again whenever it may have been lost. Returns a function that stops it. */
 const repeatAfterReconnect = request => {
-  const { chat } = getServices();
-  const sendRequest = () => request(chat).catch(logUnexpectedError);
-  const subscriptions = [
-    CHAT_STATUS_EVENTS.connected,
-    SOCKET_EVENTS.syncRequired,
-  ].map(event => chat.subscribe(event, sendRequest));
+  const sendRequest = () =>
+    request(getServices().chat).catch(logUnexpectedError);
   sendRequest();
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  return subscribeToEvents(
+    [CHAT_STATUS_EVENTS.connected, SOCKET_EVENTS.syncRequired],
+    sendRequest,
+  );
 };
 
 const subscribeToAppState = listener => {
