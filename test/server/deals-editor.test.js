@@ -28,6 +28,11 @@ test('members see a created deal', async () => {
   expect(await listMemberDeals()).toMatchObject([{ title: 'Tile workshop' }]);
 });
 
+test('a save returns the deal as the list has it', async () => {
+  const { body } = await saveDeal();
+  expect((await readPage()).items).toEqual([body.deal]);
+});
+
 test('five simultaneous creations with one id store one deal', async () => {
   const dealId = randomUUID();
   await Promise.all(Array.from({ length: 5 }, () => saveDeal({}, dealId)));

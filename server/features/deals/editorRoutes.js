@@ -15,7 +15,7 @@ import { requireCity } from '../cities/queries.js';
 import { isExpired } from './expiry.js';
 import {
   deleteDeal,
-  findDeal,
+  findEditorDeal,
   listEditorDeals,
   updateDealActivation,
   upsertDeal,
@@ -38,12 +38,14 @@ const saveDeal = ({ params: { dealId }, body }, { db, clock }) =>
     const now = clock.now();
     const { cityId, validUntil } = body;
     const { timeZone } = await requireCity(transaction, { cityId });
-    const storedDeal = await findDeal(transaction, { dealId });
+    const storedDeal = await findEditorDeal(transaction, { dealId });
     // An expired deal stays editable while its date is unchanged.
     const isNewDate = validUntil !== storedDeal?.validUntil;
     if (isNewDate && isExpired({ validUntil, timeZone }, now))
       throw new InputError({ validUntil: { code: 'dealDateInPast' } });
     await upsertDeal(transaction, { ...body, dealId, now });
+    const deal = await findEditorDeal(transaction, { dealId });
+    return { deal: serializeEditorDeal(deal) };
   });
 
 const setDealActivation = async ({ params: { dealId }, body }, { db }) => {

@@ -61,13 +61,19 @@ export const listRedeemedDeals = async (db, { userId, now }) => {
   return deals.filter(deal => !isExpired(deal, now));
 };
 
+const EDITOR_DEALS_SQL = `
+  SELECT deals.*, time_zone, ${selectCityJson('deals.city_id')} AS city,
+    (SELECT count(*) FROM redemptions WHERE deal_id = deals.id) AS redemption_count
+  FROM deals JOIN cities ON cities.id = city_id`;
+
+export const findEditorDeal = (db, { dealId }) =>
+  queryRow(db, `${EDITOR_DEALS_SQL} WHERE deals.id = $1`, [dealId]);
+
 /** Newest first. `searchText` matches the title, provider, code or city name. */
 export const listEditorDeals = (db, { searchText, cursor }) =>
   queryRows(
     db,
-    `SELECT deals.*, time_zone, ${selectCityJson('deals.city_id')} AS city,
-       (SELECT count(*) FROM redemptions WHERE deal_id = deals.id) AS redemption_count
-     FROM deals JOIN cities ON cities.id = city_id
+    `${EDITOR_DEALS_SQL}
      WHERE ($1 = '' OR strpos(lower(concat_ws(' ', title, provider, code, name)), lower($1)) > 0)
        AND ($2::timestamptz IS NULL OR (deals.created_at, deals.id) < ($2, $3))
      ORDER BY deals.created_at DESC, deals.id DESC LIMIT $4`,
@@ -94,9 +100,6 @@ export const upsertDeal = (db, deal) =>
       deal.now,
     ],
   );
-
-export const findDeal = (db, { dealId }) =>
-  queryRow(db, 'SELECT * FROM deals WHERE id = $1', [dealId]);
 
 /** Returns null if the deal does not exist. */
 export const updateDealActivation = (db, { dealId, active }) =>

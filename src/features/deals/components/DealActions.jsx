@@ -92,5 +92,5 @@ const useStyles = createStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.primaryTint,
   },
-  code: { flex: 1, letterSpacing: 1.5 },
+  code: { flex: 1, minWidth: 0, letterSpacing: 1.5 },
 }));

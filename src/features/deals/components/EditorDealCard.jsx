@@ -5,12 +5,11 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
-import { ListRow } from '../../../components/ListRow';
 import { showErrorToast } from '../../../components/Toast';
 import { SPACE } from '../../../constants/theme';
 import { formatDate } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/formatText';
-import { CityThumbnail } from '../../stays/components/CityThumbnail';
+import { CityRow } from '../../trips/components/CityRow';
 import { showDealMenu } from '../dealMenu';
 import { hasExpired } from '../store/useUnexpired';
 
@@ -32,10 +31,10 @@ export const EditorDealCard = ({ deal }) => {
   const editDeal = () => navigation.navigate('DealForm', { deal });
   return (
     <Card testID="editor-deal" gap="xs" style={styles.card}>
-      <ListRow
+      <CityRow
         title={deal.title}
         subtitle={joinDetails(deal.city.name, deal.provider, deal.discountText)}
-        leading={<CityThumbnail city={deal.city} />}
+        city={deal.city}
         trailing={
           <IconButton
             icon="ellipsis-horizontal"

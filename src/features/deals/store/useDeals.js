@@ -1,29 +1,17 @@
 import { useMemo } from 'react';
 import { createResource } from '../../../services/resource';
 import { getApi } from '../../../services/runtime';
-import { ServiceError } from '../../../services/ServiceError';
 import { removeExpired, useUnexpired } from './useUnexpired';
-
-// Some captive portals answer with JSON, which must not replace stored deals or codes.
-const fetchList = async (path, listName) => {
-  const body = await getApi().get(path);
-  if (!Array.isArray(body?.[listName]))
-    throw new ServiceError({
-      code: 'unreachable',
-      message: `Response of ${path} has no ${listName} array`,
-    });
-  return body;
-};
 
 export const useDealCatalog = createResource({
   name: 'dealCatalog',
-  load: () => fetchList('/v1/deals', 'deals'),
+  load: () => getApi().get('/v1/deals'),
 });
 
 export const useRedemptions = createResource({
   name: 'redemptions',
   load: async () => {
-    const { redemptions } = await fetchList('/v1/redemptions', 'redemptions');
+    const { redemptions } = await getApi().get('/v1/redemptions');
     return removeExpired(redemptions);
   },
 });

@@ -17,8 +17,17 @@ const updateItems = changeItems =>
     items: changeItems(data.items),
   }));
 
-export const saveDeal = (dealId, values) =>
-  getApi().put(`${DEALS_PATH}/${dealId}`, values);
+export const saveDeal = async (dealId, values) => {
+  const { deal: savedDeal } = await getApi().put(
+    `${DEALS_PATH}/${dealId}`,
+    values,
+  );
+  await updateItems(deals =>
+    deals.some(deal => deal.id === dealId)
+      ? deals.map(deal => (deal.id === dealId ? savedDeal : deal))
+      : [savedDeal, ...deals],
+  );
+};
 
 export const setDealActivation = async (dealId, active) => {
   await getApi().put(`${DEALS_PATH}/${dealId}/active`, { active });

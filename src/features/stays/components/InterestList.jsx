@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../../components/dialogs';
 import { Column } from '../../../components/Layout';
-import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Spinner } from '../../../components/ResourceState';
 import { SectionTitle, TextButton } from '../../../components/SectionTitle';
@@ -10,8 +9,8 @@ import { useAction } from '../../../components/useAction';
 import { formatDate } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/formatText';
 import { useIsOnline } from '../../../services/connectivity';
+import { CityRow } from '../../trips/components/CityRow';
 import { withdrawInterest } from '../store/useStayInterests';
-import { CityThumbnail } from './CityThumbnail';
 
 const InterestRow = ({ interest, onWithdrawn }) => {
   const { t } = useTranslation();
@@ -34,16 +33,15 @@ const InterestRow = ({ interest, onWithdrawn }) => {
   });
 
   return (
-    <ListRow
+    <CityRow
       testID="stay-interest"
-      title={city.name}
       subtitle={joinDetails(
         t(`stays.propertyTypes.${propertyType}`),
         openedAt
           ? t('stays.openSince', { date: formatDate(openedAt) })
           : t(`stays.waiting.${contactPreference}`),
       )}
-      leading={<CityThumbnail city={city} />}
+      city={city}
       trailing={
         <TextButton
           label={t('stays.withdraw')}

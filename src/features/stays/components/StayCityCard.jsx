@@ -6,30 +6,31 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { confirmAction } from '../../../components/dialogs';
 import { Column, Row } from '../../../components/Layout';
-import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { showToast } from '../../../components/Toast';
 import { useAction } from '../../../components/useAction';
 import { SPACE } from '../../../constants/theme';
 import { formatDate } from '../../../i18n/formatDates';
 import { formatCity, joinDetails } from '../../../i18n/formatText';
+import { CityRow } from '../../trips/components/CityRow';
 import { PROPERTY_ICONS } from '../propertyIcons';
 import { announceOpening } from '../store/useStayCities';
-import { CityThumbnail } from './CityThumbnail';
 
 const AnnounceButton = ({ city, waitingCount }) => {
   const { t } = useTranslation();
-  const [confirmAnnouncement, isAnnouncing] = useAction(async () => {
+  const [sendAnnouncement, isAnnouncing] = useAction(async () => {
+    await announceOpening(city.id);
+    showToast(t('editorStays.queued'));
+  });
+  const confirmAnnouncement = async () => {
     const isConfirmed = await confirmAction({
       title: t('editorStays.confirmTitle', { city: city.name }),
       message: t('editorStays.confirmMessage', { count: waitingCount }),
       confirmLabel: t('editorStays.confirm', { count: waitingCount }),
       isDestructive: false,
     });
-    if (!isConfirmed) return;
-    await announceOpening(city.id);
-    showToast(t('editorStays.queued'));
-  });
+    if (isConfirmed) await sendAnnouncement();
+  };
   return (
     <Button
       variant="soft"
@@ -51,14 +52,14 @@ export const StayCityCard = ({ stayCity }) => {
   return (
     <Card testID="stay-city" gap="md" style={styles.card}>
       <Column gap="xs">
-        <ListRow
+        <CityRow
           title={formatCity(city)}
           subtitle={joinDetails(
             t('editorStays.ownerCount', { count: ownerCount }),
             waitingCount > 0 &&
               t('editorStays.waitingCount', { count: waitingCount }),
           )}
-          leading={<CityThumbnail city={city} />}
+          city={city}
         />
         <Row wrap>
           {PROPERTY_TYPES.filter(type => propertyCounts[type] > 0).map(type => (
