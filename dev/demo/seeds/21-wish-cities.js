@@ -2,7 +2,7 @@ import { insertWishCity } from '../../../server/features/trips/queries.js';
 
 const WISH_CITIES = {
   ines: ['seoul', 'tokyo', 'rome', 'barcelona', 'berlin'],
-  minji: ['lisbon', 'copenhagen'],
+  minji: ['porto', 'copenhagen'],
   amara: ['tokyo', 'mexicoCity'],
   elif: ['edinburgh', 'paris'],
   freja: ['seoul', 'barcelona'],

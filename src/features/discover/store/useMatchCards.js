@@ -15,3 +15,9 @@ export const useMatchCards = createPagedResource({
   loadPage: (segment, cursor) =>
     getApi().get(SEGMENT_PATHS[segment], { params: { cursor } }),
 });
+
+export const removeMemberCards = memberId =>
+  useMatchCards.updateAll(data => ({
+    ...data,
+    items: data.items.filter(card => card.id !== memberId),
+  }));
