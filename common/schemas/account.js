@@ -6,7 +6,7 @@ import {
   MIN_BIRTH_DATE,
   SIGN_IN_CODE_LENGTH,
 } from '../limits.js';
-import { fields, yup } from './fields.js';
+import { createTextTransform, fields, yup } from './fields.js';
 
 const MAX_EMAIL_LENGTH = 254;
 
@@ -17,7 +17,7 @@ export const normalizeSignInCode = code =>
 export const signInCodeRequestSchema = yup.object({
   email: fields
     .line(MAX_EMAIL_LENGTH)
-    .lowercase()
+    .transform(createTextTransform(text => text.toLowerCase()))
     .required()
     .email()
     .matches(/@.+\./, { message: { code: 'email' }, excludeEmptyString: true }),
@@ -26,9 +26,7 @@ export const signInCodeRequestSchema = yup.object({
 export const signInSchema = signInCodeRequestSchema.shape({
   code: yup
     .string()
-    .transform(value =>
-      typeof value === 'string' ? normalizeSignInCode(value) : value,
-    )
+    .transform(createTextTransform(normalizeSignInCode))
     .required()
     .length(SIGN_IN_CODE_LENGTH, { code: 'signInCode' }),
 });

@@ -32,13 +32,17 @@ export { yup };
 
 export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
+/** yup runs transforms before its type check, so `transformText` is applied to strings only. */
+export const createTextTransform = transformText => value =>
+  typeof value === 'string' ? transformText(value) : value;
+
 const createTextField = (maxLength, normalizeWhitespace) =>
   yup
     .string()
-    .transform(value =>
-      typeof value === 'string'
-        ? normalizeWhitespace(value.normalize('NFC')).trim()
-        : value,
+    .transform(
+      createTextTransform(text =>
+        normalizeWhitespace(text.normalize('NFC')).trim(),
+      ),
     )
     .test(
       'maxLength',
