@@ -12,6 +12,49 @@ const forbidImports = (files, directories) => ({
   },
 });
 
+// The browser preview and Node have these. Hermes lacks them, or supports them only in part.
+const HERMES_MESSAGE = 'Not reliably available on Hermes.';
+const forbidOnHermes = entries => [
+  'error',
+  ...entries.map(entry => ({ ...entry, message: HERMES_MESSAGE })),
+];
+
+const PHONE_RUNTIME_CONFIG = {
+  files: ['index.js', 'App.jsx', 'src/**', 'common/**'],
+  rules: {
+    'no-restricted-globals': forbidOnHermes(
+      ['document', 'Intl', 'navigator', 'URL', 'URLSearchParams', 'window'].map(
+        name => ({ name }),
+      ),
+    ),
+    'no-restricted-properties': forbidOnHermes([
+      ...[
+        'isWellFormed',
+        'throwIfAborted',
+        'toLocaleDateString',
+        'toLocaleTimeString',
+        'toSorted',
+        'toWellFormed',
+      ].map(property => ({ property })),
+      { object: 'AbortSignal' },
+      { object: 'Array', property: 'fromAsync' },
+      { object: 'Map', property: 'groupBy' },
+      { object: 'Object', property: 'groupBy' },
+      { object: 'Promise', property: 'withResolvers' },
+    ]),
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator="&&"]:matches([left.name=/[cC]ount$/], [left.property.name=/^length$|[cC]ount$/])',
+        message:
+          'A 0 renders as text outside <Text>, which is an error on a phone.',
+      },
+    ],
+    'react-native/no-raw-text': 'error',
+  },
+};
+
 export default [
   { ignores: ['android', 'ios', '.cache', 'test-results'] },
   js.configs.recommended,
@@ -44,6 +87,7 @@ export default [
     files: ['test/e2e/**', 'test/screens/**'],
     rules: { 'jest/valid-expect': 'off' },
   },
+  PHONE_RUNTIME_CONFIG,
   forbidImports(
     ['index.js', 'App.jsx', 'src/native/**'],
     ['server', 'dev', 'test'],

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { createStyles } from '../constants/theme';
 import { HeaderBar } from './Header';
 import { BackButton, IconButton } from './IconButton';
+import { PictureStatusBar } from './PictureStatusBar';
 import { Text } from './Text';
 
 /** Returns `[isCollapsed, scrollProps]` for a scroll view under a CoverHeader. */
@@ -24,6 +25,7 @@ export const CoverHeader = ({
   const variant = isCollapsed ? 'outline' : buttonVariant;
   return (
     <HeaderBar isFloating style={isCollapsed && styles.collapsedBar}>
+      {variant === 'overlay' && <PictureStatusBar />}
       {!isRoot && <BackButton variant={variant} />}
       <Text variant="heading" numberOfLines={1} style={styles.title}>
         {isCollapsed && title}

@@ -94,6 +94,8 @@ export const DialogHost = ({ children }) => {
     <>
       <Column
         fill
+        collapsable={false}
+        accessibilityElementsHidden={dialog !== null}
         importantForAccessibility={dialog ? 'no-hide-descendants' : 'auto'}
       >
         {children}

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { RADIUS, SPACE, useColors } from '../constants/theme';
 import { formatError } from '../i18n/formatText';
 import { useIsOnline } from '../services/connectivity';
@@ -33,16 +34,24 @@ export const Notice = ({
   );
 };
 
-export const ErrorNotice = ({ error, style }) =>
-  error ? (
-    <Notice
-      role="alert"
-      tone="error"
-      icon="alert-circle-outline"
-      message={formatError(error)}
-      style={style}
-    />
-  ) : null;
+export const ErrorNotice = ({ error, style }) => {
+  const message = error ? formatError(error) : null;
+  // The alert role announces nothing on a phone.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    message && (
+      <Notice
+        role="alert"
+        tone="error"
+        icon="alert-circle-outline"
+        message={message}
+        style={style}
+      />
+    )
+  );
+};
 
 export const OfflineBanner = ({ message, style }) => {
   const { t } = useTranslation();

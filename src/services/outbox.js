@@ -36,12 +36,15 @@ const saveItem = async (accountId, item) => {
   if (accountId === getAccountId()) setItems([...getOtherItems(item.id), item]);
 };
 
+const removePhotos = photos =>
+  Promise.allSettled(
+    Object.values(photos).map(photo => getDevice().files.remove(photo)),
+  );
+
 const deleteItem = async (accountId, item) => {
   setItems(getOtherItems(item.id));
   await removeRecords([buildOutboxPrefix(accountId) + item.id]);
-  await Promise.allSettled(
-    Object.values(item.photos).map(photo => getDevice().files.remove(photo)),
-  );
+  await removePhotos(item.photos);
 };
 
 const readStoredItems = async accountId => {
@@ -98,12 +101,13 @@ let lastSequence = 0;
 let lastWrite = Promise.resolve();
 
 const storeNewItem = async (accountId, item) => {
+  const photos = {};
   try {
-    const photos = {};
     for (const [name, photo] of Object.entries(item.photos))
       photos[name] = await getDevice().files.persist(photo);
     await saveItem(accountId, { ...item, photos });
   } catch (error) {
+    await removePhotos(photos);
     throw new ServiceError({
       code: 'storageFull',
       message: `Outbox write failed: ${error.message}`,

@@ -52,6 +52,8 @@ export const TextField = ({
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         multiline={multiline}
+        // iOS scrolls the form to the caret only if a multiline input does not scroll itself.
+        scrollEnabled={!multiline}
         placeholderTextColor={colors.muted}
         style={[
           styles.input,

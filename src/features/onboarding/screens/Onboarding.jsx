@@ -4,6 +4,7 @@ import {
   onboardingSchema,
 } from '../../../../common/schemas/account';
 import { Button } from '../../../components/Button';
+import { showActionMenu } from '../../../components/dialogs';
 import { CheckboxField } from '../../../components/form/CheckboxField';
 import { DateField } from '../../../components/form/DateField';
 import { FormScreen } from '../../../components/form/FormScreen';
@@ -48,6 +49,24 @@ export const Onboarding = ({ navigation }) => {
     onSubmit: completeOnboarding,
   });
 
+  const showAccountMenu = () =>
+    showActionMenu({
+      title: t('onboarding.account'),
+      actions: [
+        {
+          label: t('signOut.action'),
+          icon: 'log-out-outline',
+          onPress: confirmSignOut,
+        },
+        {
+          label: t('onboarding.deleteAccount'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: () => navigation.navigate('DeleteAccount'),
+        },
+      ],
+    });
+
   return (
     <FormScreen
       form={form}
@@ -59,9 +78,9 @@ export const Onboarding = ({ navigation }) => {
           subtitle={t('onboarding.subtitle')}
         >
           <IconButton
-            icon="log-out-outline"
-            label={t('signOut.action')}
-            onPress={confirmSignOut}
+            icon="ellipsis-vertical"
+            label={t('common.more')}
+            onPress={showAccountMenu}
           />
         </Header>
       }

@@ -75,7 +75,11 @@ export const revokePendingTokens = async () => {
 export const signOut = async () => {
   const { token, account } = useSession.getState();
   if (!account) return;
-  await Promise.all([endSession(), eraseOutbox(account.id)]);
-  await writeRecord(REVOCATION_PREFIX + token, true);
+  // The steps are independent, so that one failure cannot leave the token valid or her data stored.
+  await Promise.allSettled([
+    writeRecord(REVOCATION_PREFIX + token, true),
+    endSession(),
+    eraseOutbox(account.id),
+  ]);
   await revokePendingTokens();
 };
