@@ -10,7 +10,7 @@ import { getDevice } from '../../../services/runtime';
 import { getPhotoAspectRatio } from '../templates/layout';
 import { PostcardCanvas } from '../templates/PostcardCanvas';
 
-// A portrait preview is narrower, so that the caption field stays on the same screen.
+// A portrait preview is narrower, so that all of it fits the screen.
 const MAX_PHOTO_HEIGHT_RATIO = 0.38;
 
 /** The live preview. Pressing it picks the `photo` value. */

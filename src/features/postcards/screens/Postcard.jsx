@@ -12,6 +12,7 @@ import { Screen, ScrollContent } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useAction } from '../../../components/useAction';
 import { RADIUS, SPACE } from '../../../constants/theme';
+import { joinDetails } from '../../../i18n/formatText';
 import { AuthorRow } from '../components/AuthorRow';
 import { PostcardMenuButton } from '../components/PostcardMenuButton';
 import { RenderFrame } from '../components/RenderFrame';
@@ -58,7 +59,7 @@ const PostcardContent = ({ postcard, navigation }) => {
           <RemoteImage
             imageUrl={renderUrl}
             size="full"
-            label={formatPostcardLabel(postcard)}
+            label={joinDetails(formatPostcardLabel(postcard), caption)}
             style={StyleSheet.absoluteFill}
           />
         </RenderFrame>

@@ -76,9 +76,10 @@ export const PostcardForm = ({ navigation, route }) => {
           offlineMessage: t('postcards.form.offline'),
         })}
       >
-        <PhotoPreviewField control={control} {...canvasProps} />
-        <TemplateField control={control} photo={photo} city={city} />
         <OriginField form={form} />
+        <TemplateField control={control} photo={photo} city={city} />
+        {/* Directly above the caption field, so that it stays in view with the keyboard open. */}
+        <PhotoPreviewField control={control} {...canvasProps} />
         <TextField
           control={control}
           name="caption"

@@ -5,6 +5,7 @@ import {
   useOutboxItems,
 } from '../../../services/outbox';
 import { getApi } from '../../../services/runtime';
+import { ServiceError } from '../../../services/ServiceError';
 import { deletePostcard, uploadPostcardImage } from './postcardActions';
 import { addCachedPostcard } from './usePostcards';
 
@@ -28,13 +29,27 @@ export const discardPendingPostcard = async item => {
   });
 };
 
+// Offline, the item waits. If only the upload fails, she is told, instead of it repeating forever.
+const uploadQueuedImage = async (photo, imageId) => {
+  try {
+    return await uploadPostcardImage(photo, imageId);
+  } catch (error) {
+    if (error.code !== 'unreachable') throw error;
+    await getApi().get('/health');
+    throw new ServiceError({
+      code: 'postcardUploadFailed',
+      message: error.message,
+    });
+  }
+};
+
 const sendPostcard = async ({ id, payload, photos }) => {
   try {
     const { postcard } = await getApi().post('/v1/postcards', {
       ...payload.content,
       id,
-      photoId: await uploadPostcardImage(photos.photo, payload.photoId),
-      renderId: await uploadPostcardImage(photos.render, payload.renderId),
+      photoId: await uploadQueuedImage(photos.photo, payload.photoId),
+      renderId: await uploadQueuedImage(photos.render, payload.renderId),
     });
     await addCachedPostcard(postcard);
   } catch (error) {

@@ -8,9 +8,15 @@ import { createScaledStyles } from './scale';
 
 const TEXT_WIDTH = 304;
 const CAPITAL_EM_WIDTH = 0.74;
+const MAX_TITLE_SIZE = 44;
+const TWO_LINE_TITLE_SIZE = 22;
 
-const getTitleSize = cityName =>
-  Math.min(Math.max(TEXT_WIDTH / (cityName.length * CAPITAL_EM_WIDTH), 22), 44);
+const layOutTitle = cityName => {
+  const oneLineSize = TEXT_WIDTH / (cityName.length * CAPITAL_EM_WIDTH);
+  return oneLineSize < TWO_LINE_TITLE_SIZE && /[ -]/.test(cityName)
+    ? { fontSize: TWO_LINE_TITLE_SIZE, maxLineCount: 2 }
+    : { fontSize: Math.min(oneLineSize, MAX_TITLE_SIZE), maxLineCount: 1 };
+};
 
 /** A large-letter souvenir card. */
 export const Classic = ({ city, caption, photoElement }) => {
@@ -32,8 +38,7 @@ export const Classic = ({ city, caption, photoElement }) => {
           />
           <PrintedText
             text={city.name.toUpperCase()}
-            fontSize={getTitleSize(city.name)}
-            maxHeight={62}
+            {...layOutTitle(city.name)}
             style={styles.title}
           />
         </Gradient>

@@ -4,47 +4,49 @@ import { FONTS } from '../../../constants/theme';
 import { layOutCaption, LINE_HEIGHT_RATIO, MAX_CAPTION_HEIGHT } from './layout';
 import { createScaledStyles, useScale } from './scale';
 
-const SHRINK_FACTOR = 0.88;
-// Layout rounds to whole pixels.
-const HEIGHT_TOLERANCE = 2;
+const SHRINK_FACTOR = 0.9;
+const MIN_FONT_SIZE = 1;
 
-const ShrinkingText = ({ initialSize, maxHeight, style, children }) => {
-  const [fontSize, setFontSize] = useState(initialSize);
+const ShrinkingText = ({
+  text,
+  fontSize: initialFontSize,
+  maxLineCount = 1,
+  maxHeight,
+  style,
+}) => {
+  const scale = useScale();
+  const [fontSize, setFontSize] = useState(initialFontSize);
+  const lineHeight = fontSize * LINE_HEIGHT_RATIO;
+  // The extra half line absorbs rounding to whole pixels.
+  const heightLimit = maxHeight ?? (maxLineCount + 0.5) * lineHeight;
+
   const handleLayout = ({ nativeEvent: { layout } }) => {
-    if (layout.height > maxHeight + HEIGHT_TOLERANCE && fontSize > 1)
+    if (layout.height / scale > heightLimit && fontSize > MIN_FONT_SIZE)
       setFontSize(fontSize * SHRINK_FACTOR);
   };
+
   return (
     <Text
       allowFontScaling={false}
       lineBreakStrategyIOS="hangul-word"
       onLayout={handleLayout}
-      style={[style, { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }]}
+      style={[
+        style,
+        { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+      ]}
     >
-      {children}
+      {text}
     </Text>
   );
 };
 
-/** Text that is never cut: it shrinks until it fits `maxHeight`, by default one line of `fontSize`. */
-export const PrintedText = ({
-  text,
-  fontSize,
-  maxHeight = fontSize * LINE_HEIGHT_RATIO,
-  style,
-}) => {
-  const scale = useScale();
-  return (
-    <ShrinkingText
-      key={`${scale} ${fontSize} ${text}`}
-      initialSize={fontSize * scale}
-      maxHeight={maxHeight * scale}
-      style={style}
-    >
-      {text}
-    </ShrinkingText>
-  );
-};
+/**
+ * Text that is never cut: it shrinks from `fontSize` until it fits `maxHeight`, or else `maxLineCount`.
+ * Sizes are in design units. New text starts again at `fontSize`.
+ */
+export const PrintedText = props => (
+  <ShrinkingText key={`${props.fontSize} ${props.text}`} {...props} />
+);
 
 /** `width` is the space that the template gives the caption, in design units. */
 export const Caption = ({ caption, width, style }) => {
