@@ -6,7 +6,7 @@ import {
 } from '../support/connections.js';
 import { createSwapPair } from '../support/matching.js';
 import { connectSocket } from '../support/sockets.js';
-import { openConversation } from './support/conversations.js';
+import { openConversation, readStorage } from './support/conversations.js';
 import { expect, test } from './support/fixtures.js';
 
 const expectBadge = (phone, count) =>
@@ -131,4 +131,18 @@ test('A closed chat can be removed', async ({ server, openPhone }) => {
   await phone.tapButton('Remove from my chats');
   await phone.tapDialogButton('Remove');
   await expect(phone.getText('No connections yet')).toBeVisible();
+});
+
+test('A block removes the member from the stored lists while Chats is off screen', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, bea } = await createConnectedPair(server, 'verified');
+  const phone = await openPhone({ member: ana });
+  await openConversation(phone, 'Bea');
+  await phone.tapButton('Back');
+  await phone.openTab('Guides');
+  expect(await readStorage(phone)).toContain(bea.id);
+  await ana.put(`/v1/blocks/${bea.id}`);
+  await expect.poll(() => readStorage(phone)).not.toContain(bea.id);
 });

@@ -4,7 +4,7 @@ import {
   sendSelfie,
 } from '../support/connections.js';
 import { createSwapPair } from '../support/matching.js';
-import { openConversation } from './support/conversations.js';
+import { openConversation, readStorage } from './support/conversations.js';
 import { expect, test } from './support/fixtures.js';
 
 const takeAndSendSelfie = async phone => {
@@ -122,9 +122,7 @@ test('A viewed selfie is not stored on the phone', async ({
 }) => {
   const { phone } = await openGate({ server, openPhone, hasSelfies: true });
   await expect(phone.getByRole('img', 'Bea’s selfie')).toBeVisible();
-  const storedText = JSON.stringify(
-    await phone.page.context().storageState({ indexedDB: true }),
-  );
+  const storedText = await readStorage(phone);
   expect(storedText).toContain('selfiePending');
   expect(storedText).not.toContain('data:image');
 });

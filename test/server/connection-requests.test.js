@@ -9,6 +9,7 @@ import {
   requestSwap,
 } from '../support/connections.js';
 import { addTrip, createSwapPair } from '../support/matching.js';
+import { waitForJobs } from '../support/waitUntil.js';
 import { setUpServer } from './support/setUpServer.js';
 
 const server = setUpServer();
@@ -172,6 +173,18 @@ describe('a withdrawn request', () => {
     });
   });
 
+  test.each([
+    ['within a day', 0, 1],
+    ['a day later', DAY_MS, 2],
+  ])(
+    'resent %s (%i ms) makes %i pushes in total',
+    async (_name, delayMs, expectedCount) => {
+      server.clock.setTime(Date.now() + delayMs);
+      await createRequest();
+      expect(await listPushes(server, bora)).toHaveLength(expectedCount);
+    },
+  );
+
   test('can be sent again', async () => {
     await createRequest();
     expect(await listRequests(bora, 'received')).toHaveLength(1);
@@ -184,6 +197,7 @@ describe('a decline', () => {
   beforeEach(async () => {
     ({ path } = await createRequest());
     sentRequests = await listRequests(ana, 'sent');
+    await waitForJobs(server.db);
     await bora.put(`${path}/decline`);
   });
 

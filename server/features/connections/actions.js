@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../common/dates.js';
 import { MAX_REQUESTS_PER_DAY } from '../../../common/schemas/connections.js';
 import { ApiError, InputError } from '../../http/errors.js';
 import { consumeDailyLimit } from '../../limits/dailyLimits.js';
@@ -19,10 +20,15 @@ import { storeChange } from './storeChange.js';
 import { findConnectionView } from './viewQueries.js';
 import { loadConnection, readConnection } from './views.js';
 
-const PUSH_TYPE_BY_STATE = { pending: 'request', selfiePending: 'acceptance' };
-
-const getPushType = ({ state, isWithdrawn }) =>
-  isWithdrawn ? undefined : PUSH_TYPE_BY_STATE[state];
+const getPushType = ({ previous, connection }) => {
+  if (connection.state === 'selfiePending') return 'acceptance';
+  if (connection.state !== 'pending' || connection.isWithdrawn) return null;
+  // Otherwise a member could withdraw and resend a request to notify someone 20 times a day.
+  const isResend =
+    previous?.requesterId === connection.requesterId &&
+    connection.createdAt - previous.createdAt < DAY_MS;
+  return isResend ? null : 'request';
+};
 
 /** Stores, pushes and announces the result of `findChange(transaction)`, a `{ previous, connection }`. */
 const commitChange = async (context, actorId, findChange) => {
@@ -33,7 +39,7 @@ const commitChange = async (context, actorId, findChange) => {
         await storeChange(transaction, context, {
           connection: change.connection,
           actorId,
-          pushType: getPushType(change.connection),
+          pushType: getPushType(change),
         });
       return change;
     },

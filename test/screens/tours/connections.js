@@ -1,3 +1,5 @@
+import { drawPortrait } from '../../../dev/art/portraits.js';
+import { insertDrawing } from '../../../dev/demo/insertMember.js';
 import { buildDemoEmail } from '../../../dev/demo/members.js';
 import { openConversation } from '../../e2e/support/conversations.js';
 import { requestSwap, sendSelfie } from '../../support/connections.js';
@@ -59,7 +61,13 @@ const tourNewMember = async ({ openPhone, server, inspectScreen }) => {
   await phone.getButton('Open settings').waitFor();
   await inspectScreen(phone, 'gate-denied');
 
-  for (const sender of [member, requester]) await sendSelfie(sender, id);
+  const imageId = await insertDrawing(server.context, {
+    svg: drawPortrait(15, { isSelfie: true }),
+    kind: 'selfie',
+    ownerId: requester.id,
+  });
+  await requester.put(`/v1/connections/${id}/selfie`, { imageId });
+  await sendSelfie(member, id);
   await phone.getButton('Report').waitFor();
   await inspectScreen(phone, 'gate-no-photo');
 

@@ -4,7 +4,8 @@ import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { useAction } from '../../../components/useAction';
-import { formatDayAndTime } from '../../../i18n/formatDates';
+import { formatRelativeDay } from '../../../i18n/formatDates';
+import { joinDetails } from '../../../i18n/formatText';
 import { confirmWithdrawal } from '../store/connectionActions';
 
 export const SentRequestRow = ({ connection, onWithdrawn }) => {
@@ -18,9 +19,7 @@ export const SentRequestRow = ({ connection, onWithdrawn }) => {
     <ListRow
       leading={<Avatar member={member} size={58} />}
       title={member.displayName}
-      subtitle={t('connections.sent.time', {
-        time: formatDayAndTime(activeAt),
-      })}
+      subtitle={joinDetails(member.homeCity.name, formatRelativeDay(activeAt))}
       onPress={() => navigation.navigate('Member', { memberId: member.id })}
       trailing={
         <Button

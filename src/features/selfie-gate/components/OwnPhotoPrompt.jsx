@@ -10,7 +10,7 @@ export const OwnPhotoPrompt = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  if (account?.profile.photoUrl) return null;
+  if (account.profile.photoUrl) return null;
   return (
     <Card style={styles.card}>
       <ListRow

@@ -68,6 +68,9 @@ export const ReviewStage = ({ connection }) => {
         </>
       }
     >
+      {!member.photoUrl && (
+        <Notice message={t('gate.review.noPhoto', { name })} />
+      )}
       {selfie ? (
         <SelfieComparison member={member} selfie={selfie} />
       ) : (
@@ -83,9 +86,6 @@ export const ReviewStage = ({ connection }) => {
         title={t('gate.review.title', { name })}
         message={t('gate.review.message')}
       />
-      {!member.photoUrl && (
-        <Notice message={t('gate.review.noPhoto', { name })} />
-      )}
     </GateLayout>
   );
 };

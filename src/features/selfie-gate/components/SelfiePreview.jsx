@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SELFIE_RETENTION_DAYS } from '../../../../common/schemas/connections';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/Notice';
@@ -50,7 +51,7 @@ export const SelfiePreview = ({ connection, selfie, onRetake }) => {
       </PictureFrame>
       <StageCaption
         title={t('gate.preview.title')}
-        message={t('gate.preview.message')}
+        message={t('gate.preview.message', { days: SELFIE_RETENTION_DAYS })}
       />
     </GateLayout>
   );
