@@ -8,6 +8,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { formatRelativeDay } from '../../../i18n/formatDates';
 import { formatCity, joinDetails } from '../../../i18n/formatText';
+import { ProfilePhoto } from '../../profile/components/ProfilePhoto';
 import { REASON_ICONS } from '../../safety/reasonIcons';
 import { RowGroup } from '../../settings/components/RowGroup';
 import { formatTargetName } from '../formatTarget';
@@ -22,7 +23,11 @@ const TargetProfile = ({ target }) => {
   return (
     <Card gap="md">
       <Row gap="lg">
-        <TargetAvatar target={target} size={88} />
+        {profile ? (
+          <ProfilePhoto member={profile} />
+        ) : (
+          <TargetAvatar target={target} />
+        )}
         <Column fill>
           <Text variant="heading">{formatTargetName(target)}</Text>
           <Text variant="caption" color="muted">

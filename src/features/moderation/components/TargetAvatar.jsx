@@ -1,9 +1,11 @@
 import { Avatar } from '../../../components/Avatar';
 import { IconTile } from '../../../components/IconTile';
 
-export const TargetAvatar = ({ target: { profile }, size = 48 }) =>
+const AVATAR_SIZE = 48;
+
+export const TargetAvatar = ({ target: { profile } }) =>
   profile ? (
-    <Avatar member={profile} size={size} />
+    <Avatar member={profile} size={AVATAR_SIZE} />
   ) : (
-    <IconTile icon="person-outline" tone="violet" size={size} />
+    <IconTile icon="person-outline" tone="violet" size={AVATAR_SIZE} />
   );

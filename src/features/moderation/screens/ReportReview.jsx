@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../../components/Header';
 import { ResourceState } from '../../../components/ResourceState';
 import { Screen, ScrollContent } from '../../../components/Screen';
-import { formatDayAndTime } from '../../../i18n/formatDates';
+import { formatRelativeDay, formatTime } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/formatText';
 import { DecisionButtons } from '../components/DecisionButtons';
 import { ReinstateButton } from '../components/ReinstateButton';
@@ -24,7 +24,8 @@ export const ReportReview = ({ route }) => {
     report &&
     joinDetails(
       t(`moderation.sources.${report.source}`),
-      formatDayAndTime(report.createdAt),
+      formatRelativeDay(report.createdAt),
+      formatTime(report.createdAt),
     );
   return (
     <Screen

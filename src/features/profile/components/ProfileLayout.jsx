@@ -13,7 +13,7 @@ import { Text } from '../../../components/Text';
 import { SPACE } from '../../../constants/theme';
 import { formatCity, joinDetails } from '../../../i18n/formatText';
 import { ProfileCounts } from './ProfileCounts';
-import { ProfilePhoto } from './ProfilePhoto';
+import { AVATAR_SIZE, ProfilePhoto } from './ProfilePhoto';
 
 const COVER_HEIGHT = 176;
 const COLLAPSE_OFFSET = 36;
@@ -51,7 +51,7 @@ export const ProfileLayout = ({
         <CoverSheet>
           <Column gap="sm">
             <Row align="flex-end">
-              <ProfilePhoto member={member} />
+              <ProfilePhoto member={member} style={styles.photo} />
               <ProfileCounts member={member} counts={counts} />
             </Row>
             <Column>
@@ -74,4 +74,5 @@ export const ProfileLayout = ({
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingHorizontal: 0 },
+  photo: { marginTop: -AVATAR_SIZE / 2 },
 });

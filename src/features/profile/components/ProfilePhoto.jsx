@@ -6,16 +6,16 @@ import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { RADIUS } from '../../../constants/theme';
 
-const AVATAR_SIZE = 96;
+export const AVATAR_SIZE = 96;
 
-/** The avatar that overlaps the cover. A tap enlarges the photo. */
-export const ProfilePhoto = ({ member }) => {
+/** A large avatar. A tap enlarges the photo. */
+export const ProfilePhoto = ({ member, style }) => {
   const { t } = useTranslation();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const avatar = <Avatar member={member} size={AVATAR_SIZE} />;
-  if (!member.photoUrl) return <View style={styles.avatar}>{avatar}</View>;
+  if (!member.photoUrl) return <View style={style}>{avatar}</View>;
   return (
-    <View style={styles.avatar}>
+    <View style={style}>
       <Touchable
         aria-label={t('profile.enlargePhoto')}
         onPress={() => setIsEnlarged(true)}
@@ -34,6 +34,5 @@ export const ProfilePhoto = ({ member }) => {
 };
 
 const styles = StyleSheet.create({
-  avatar: { marginTop: -AVATAR_SIZE * 0.55 },
   photo: { aspectRatio: 4 / 5, borderRadius: RADIUS.lg, overflow: 'hidden' },
 });
