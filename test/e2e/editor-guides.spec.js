@@ -31,7 +31,7 @@ test('Editor publishes a city', async ({ server, openPhone }) => {
 
   await editor.tapButton(/^Place source/);
   await editor.getByRole('checkbox', /^Kaffeehaus Amsel/).click();
-  await editor.getField('Search by name, street or cuisine').fill('LOWEN');
+  await editor.getField('Name, street or cuisine').fill('LOWEN');
   await expect(editor.page.getByTestId('candidate-row')).toHaveCount(1);
   await editor.getByRole('checkbox', /^Café Löwenzahn/).click();
   await editor.tapButton('Import 2 places');

@@ -60,6 +60,15 @@ describe('creating and editing', () => {
     },
   );
 
+  test('a town far from every listed city of its country is accepted', async () => {
+    const { city } = await createEditedCity(server, {
+      countryCode: 'AU',
+      timeZone: 'Australia/Lord_Howe',
+      position: '-31.55, 159.08',
+    });
+    expect(city).toMatchObject({ country: 'Australia', lat: -31.55 });
+  });
+
   test('a repeated create request succeeds', async () => {
     const { editor, city, cityPath } = await createEditedCity(server);
     const { body } = await editor.put(
@@ -87,6 +96,8 @@ describe('creating and editing', () => {
     [{ timeZone: 'Europe/Atlantis' }, 'timeZone'],
     [{ timeZone: '+01:00' }, 'timeZone'],
     [{ position: '48,2' }, 'positionIncomplete'],
+    [{ position: '16.37, 48.21' }, 'positionSwapped'],
+    [{ position: '48.21, -16.37' }, 'positionSign'],
   ])('%j is refused with %s', async (details, code) => {
     const editor = await server.createMember({ role: 'editor' });
     const { body } = await editor.put(

@@ -19,6 +19,13 @@ export const isTimeZone = async (db, { timeZone, now }) => {
   return row !== null;
 };
 
+export const listWorldCityPositions = (db, { countryCode }) =>
+  queryRows(
+    db,
+    'SELECT lat, lon FROM cities WHERE country_code = $1 AND geonames_id IS NOT NULL',
+    [countryCode],
+  );
+
 /** Lists every country with the time zones of its cities, most populous first. */
 export const listCountries = async db => {
   const zoneRows = await queryRows(

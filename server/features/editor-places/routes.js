@@ -1,9 +1,9 @@
+import { DAY_MS } from '../../../common/dates.js';
 import {
   CATEGORIES_BY_SECTION,
   SECTIONS,
 } from '../../../common/guideTaxonomy.js';
 import { MAX_SEARCH_LENGTH } from '../../../common/limits.js';
-import { DAY_MS } from '../../../common/dates.js';
 import {
   hoursField,
   listMissingFields,

@@ -19,7 +19,7 @@ export const CountryFields = ({ form: { control, setValue } }) => {
   // Other zones follow the country's own, for an island that has no city in the world list.
   const timeZones = new Set([
     ...listCountryZones(countryCode),
-    ...Object.keys(utcOffsets),
+    ...Object.keys(utcOffsets).sort(),
   ]);
   const utcMinute = Math.floor(Date.now() / MINUTE_MS);
 

@@ -64,12 +64,7 @@ export const EditorCandidates = withEditorCity(({ city, navigation }) => {
   });
 
   const filters = (
-    <Column gap="sm" style={styles.filters}>
-      <SearchInput
-        label={t('editor.candidates.search')}
-        value={text}
-        onChangeText={changeText}
-      />
+    <Column gap="sm">
       <Segments
         options={SECTIONS.map(value => ({
           value,
@@ -121,9 +116,16 @@ export const EditorCandidates = withEditorCity(({ city, navigation }) => {
         )
       }
     >
-      {!isSourceEmpty && filters}
+      {!isSourceEmpty && (
+        <SearchInput
+          label={t('editor.candidates.search')}
+          value={text}
+          onChangeText={changeText}
+          style={styles.search}
+        />
+      )}
       <PagedList
-        key={`${section}/${filter.category}/${query}`}
+        key={query}
         resource={resource}
         extraData={selectedIds}
         keyboardDismissMode="on-drag"
@@ -135,6 +137,7 @@ export const EditorCandidates = withEditorCity(({ city, navigation }) => {
             onToggle={toggleCandidate}
           />
         )}
+        ListHeaderComponent={isSourceEmpty ? null : filters}
         emptyState={<NoCandidates city={city} isSourceEmpty={isSourceEmpty} />}
       />
     </Screen>
@@ -142,5 +145,5 @@ export const EditorCandidates = withEditorCity(({ city, navigation }) => {
 });
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: SPACE.gutter },
+  search: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.xs },
 });

@@ -49,7 +49,7 @@ export const EditorIntroduction = withEditorCity(({ city, navigation }) => {
         scope="introduction"
         name="introduction"
         multiline
-        rows={8}
+        rows={10}
         counterMax={MAX_INTRODUCTION_LENGTH}
       />
     </FormScreen>
