@@ -13,11 +13,11 @@ export const CardPicture = ({ member, score }) => {
   return (
     <View style={styles.picture}>
       {/* The key keeps a recycled card from showing the previous member's photo. */}
-      <MemberPhoto key={member.id} member={member} />
+      <MemberPhoto key={member.id} member={member} initialSize={72} />
       <View>
         <Scrim height="100%" />
         <View style={styles.caption}>
-          <Text variant="heading" color="white" numberOfLines={2}>
+          <Text variant="heading" color="white" numberOfLines={1}>
             {displayName}
           </Text>
           <Text color="white" numberOfLines={2}>

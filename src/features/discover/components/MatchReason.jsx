@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { countDays } from '../../../../common/dates';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { SPACE } from '../../../constants/theme';
 import { formatDateRange } from '../../../i18n/formatDates';
 
 const ReasonRow = ({ icon, title, detail }) => (
   <Row align="flex-start">
     <Icon name={icon} />
-    <Row fill wrap style={styles.lines}>
+    <View style={styles.lines}>
       <Text variant="subheading" style={styles.title}>
         {title}
       </Text>
       {detail && <Text color="muted">{detail}</Text>}
-    </Row>
+    </View>
   </Row>
 );
 
@@ -45,6 +46,12 @@ export const MatchReason = ({ match }) => {
 };
 
 const styles = StyleSheet.create({
-  lines: { rowGap: 0 },
+  lines: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.sm,
+  },
   title: { flexShrink: 1, fontSize: 15 },
 });
