@@ -6,6 +6,8 @@ export const MAX_TIP_LENGTH = 140;
 export const MAX_TIP_COUNT = 5;
 export const MAX_POSTCARDS_PER_DAY = 10;
 export const RENDER_WIDTH = 1080;
+export const MIN_PHOTO_ASPECT_RATIO = 3 / 4;
+export const MAX_PHOTO_ASPECT_RATIO = 16 / 9;
 
 export const tipSchema = fields.line(MAX_TIP_LENGTH);
 

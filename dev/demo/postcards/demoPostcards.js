@@ -4,7 +4,7 @@ export const DEMO_POSTCARDS = {
   'yuki-seoul': {
     template: 'stamp',
     picture: 'seoul',
-    caption: 'Blossoms, and the palace all to myself.',
+    caption: 'Moonrise, and the palace all to myself.',
     tips: [
       'Wear hanbok and palace entry is free.',
       'Buy a transit card at any corner shop.',

@@ -19,7 +19,10 @@ const requireUnusedImage = async (transaction, postcard, field) => {
   return image;
 };
 
-/** Throws an InputError unless the author may use the city, trip and images of `postcard`. */
+/**
+ * Throws an InputError unless the author may use the city, trip and images of `postcard`.
+ * Returns the media row of the photo.
+ */
 export const assertReferences = async (transaction, postcard, now) => {
   const city = await requireCity(transaction, { cityId: postcard.cityId });
   if (postcard.tripId) {
@@ -35,4 +38,5 @@ export const assertReferences = async (transaction, postcard, now) => {
     throw new InputError({
       renderId: { code: 'renderTooNarrow', min: RENDER_WIDTH },
     });
+  return photo;
 };

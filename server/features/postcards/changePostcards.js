@@ -5,6 +5,7 @@ import { consumeDailyLimit } from '../../limits/dailyLimits.js';
 import { deleteImages } from '../media/images.js';
 import { lockActiveAccount } from '../media/queries.js';
 import { assertReferences } from './assertReferences.js';
+import { cropPhoto } from './cropPhoto.js';
 import { enqueueFanOut } from './jobs.js';
 import {
   findOwnPostcard,
@@ -31,7 +32,7 @@ export const publishPostcard = (context, postcard) =>
     if (await findTombstone(transaction, postcard))
       throw new ApiError(410, 'postcardDeleted', 'Postcard was deleted');
     const now = context.clock.now();
-    await assertReferences(transaction, postcard, now);
+    const photo = await assertReferences(transaction, postcard, now);
     await consumeDailyLimit(transaction, {
       userId: postcard.userId,
       action: 'postcard',
@@ -41,6 +42,7 @@ export const publishPostcard = (context, postcard) =>
     });
     if (!(await insertPostcard(transaction, { ...postcard, now })))
       throw new InputError({ id: { code: 'invalid' } });
+    await cropPhoto(transaction, { mediaStore: context.mediaStore, photo });
     await enqueueFanOut(transaction, context, postcard.postcardId);
   });
 
@@ -48,8 +50,9 @@ export const editPostcard = ({ db, clock, mediaStore }, postcard) =>
   runAuthorTransaction(db, postcard.userId, async transaction => {
     const previous = await findOwnPostcard(transaction, postcard);
     if (!previous) throw new NotFoundError('Postcard');
-    await assertReferences(transaction, postcard, clock.now());
+    const photo = await assertReferences(transaction, postcard, clock.now());
     await updatePostcard(transaction, postcard);
+    await cropPhoto(transaction, { mediaStore, photo });
     await deleteImages(transaction, {
       mediaStore,
       imageIds: [previous.photoId, previous.renderId].filter(

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { queryRow, queryRows } from '../../db/rows.js';
 import { deliverPush } from '../push/deliverPush.js';
 
-export const FAN_OUT_JOB_NAME = 'fan-out-postcard';
+const FAN_OUT_JOB_NAME = 'fan-out-postcard';
 // A queue of its own, so that a large audience does not delay the pushes of chats and requests.
 export const POSTCARD_PUSH_JOB_NAME = 'deliver-postcard-push';
 

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { uploadImage } from '../../support/images.js';
 import {
   buildPostcardBody,
   createAuthorAndFollower,
@@ -68,6 +69,34 @@ describe('edit', () => {
 
     expect((await follower.put(postcardUrl, edit)).status).toBe(404);
     expect((await author.get(postcardUrl)).body.postcard).toEqual(postcard);
+  });
+});
+
+describe.each([
+  ['publishing', body => author.post('/v1/postcards', body)],
+  ['an edit', body => author.put(postcardUrl, body)],
+])('%s erases the edges that the preview hid', (_action, savePostcard) => {
+  test.each([
+    [
+      { width: 90, height: 200 },
+      { width: 90, height: 120 },
+    ],
+    [
+      { width: 400, height: 90 },
+      { width: 160, height: 90 },
+    ],
+    [
+      { width: 120, height: 90 },
+      { width: 120, height: 90 },
+    ],
+  ])('a photo of %j is served as %j', async (size, expectedSize) => {
+    const { id, imageUrl } = await uploadImage(author, 'postcard', size);
+    await savePostcard(
+      await buildPostcardBody(server, author, { photoId: id }),
+    );
+    const { body } = await follower.get(imageUrl);
+
+    expect(await sharp(body).metadata()).toMatchObject(expectedSize);
   });
 });
 

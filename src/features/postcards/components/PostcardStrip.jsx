@@ -47,7 +47,7 @@ export const PostcardStrip = () => {
               size="small"
               style={StyleSheet.absoluteFill}
             />
-            <Scrim />
+            <Scrim height="60%" />
             <Avatar member={postcard.author} size={36} />
             <Column style={styles.text}>
               <Text variant="subheading" color="white" numberOfLines={1}>

@@ -8,7 +8,7 @@ export const RenderFrame = ({ aspectRatio, caption, children }) => {
   const styles = useStyles();
   return (
     <View style={[styles.frame, { aspectRatio }]}>
-      <View style={styles.placeholder}>
+      <View aria-hidden style={styles.placeholder}>
         <Icon name="image-outline" size={32} color="muted" />
         <Text color="muted" align="center" numberOfLines={8}>
           {caption}

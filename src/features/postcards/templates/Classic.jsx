@@ -66,7 +66,7 @@ const useStyles = createScaledStyles({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingTop: 24,
+    paddingTop: 44,
     paddingBottom: 6,
     paddingHorizontal: 12,
   },
@@ -74,6 +74,9 @@ const useStyles = createScaledStyles({
     marginBottom: -3,
     fontFamily: FONTS.handwriting,
     color: PALETTE.greeting,
+    textShadowColor: PALETTE.ink,
+    textShadowOffset: { width: 0, height: 0.6 },
+    textShadowRadius: 2,
     textAlign: 'center',
   },
   title: {

@@ -1,3 +1,8 @@
+import {
+  MAX_PHOTO_ASPECT_RATIO,
+  MIN_PHOTO_ASPECT_RATIO,
+} from '../../../../common/schemas/postcards';
+
 // Templates are measured in design units: a postcard is DESIGN_WIDTH wide at any size. The limits
 // here keep a 1,080 px render under the 2,048 px height at which the server would scale it down.
 
@@ -5,8 +10,6 @@ export const DESIGN_WIDTH = 360;
 export const MAX_CAPTION_HEIGHT = 150;
 export const LINE_HEIGHT_RATIO = 1.22;
 
-const MIN_PHOTO_ASPECT_RATIO = 3 / 4;
-const MAX_PHOTO_ASPECT_RATIO = 16 / 9;
 const DEFAULT_PHOTO_ASPECT_RATIO = 4 / 3;
 const MAX_CAPTION_LINE_COUNT = 7;
 const MIN_FONT_SIZE = 8;
