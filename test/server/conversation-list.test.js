@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE } from '../../common/limits.js';
 import { flushEvents, openChat, sendMessage } from '../support/chat.js';
 import {
@@ -22,6 +23,15 @@ const setStatus = (member, status) =>
     member.id,
     status,
   ]);
+
+const reportChat = ({ ana, bea, connectionId }) =>
+  ana.post('/v1/reports', {
+    id: randomUUID(),
+    memberId: bea.id,
+    reason: 'other',
+    connectionId,
+    source: 'chat',
+  });
 
 /** Opens a chat in which Bea has sent Ana two messages. */
 const openUnreadChat = async () => {
@@ -160,10 +170,20 @@ describe.each([
     });
   });
 
+  test('the chat can be reported', async () => {
+    expect((await reportChat(chat)).status).toBe(204);
+  });
+
   test('the chat can be removed', async () => {
     await chat.ana.delete(chat.path);
     expect(await listConversations(chat.ana)).toEqual([]);
   });
+});
+
+test('a gate that the other member blocked can be reported', async () => {
+  const pair = await createConnectedPair(server, 'selfiePending');
+  await pair.bea.put(`/v1/blocks/${pair.ana.id}`);
+  expect((await reportChat(pair)).status).toBe(204);
 });
 
 describe('events', () => {
