@@ -110,7 +110,7 @@ test('ignores server-only and unknown events from a client', async () => {
     {},
   );
   await flushEvents(server, bea, beaSocket);
-  expect(beaSocket.receivedEvents.map(({ event }) => event)).toEqual([
+  expect(beaSocket.receivedEvents.map(received => received.event)).toEqual([
     'marker',
   ]);
 });

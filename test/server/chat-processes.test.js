@@ -45,6 +45,19 @@ describe('with a second process', () => {
     ).toEqual(sizes);
   });
 
+  test('tells its sockets to catch up after a broadcast fails', async () => {
+    const { anaSocket, beaSocket, connectionId } = await openSplitChat();
+    await server.db.query(
+      'ALTER TABLE socket_io_attachments ADD CONSTRAINT reject_all CHECK (false) NOT VALID',
+    );
+    await sendMessage(anaSocket, connectionId, { body: '🧳'.repeat(2000) });
+    await beaSocket.waitForEvent('sync:required');
+    await server.db.query(
+      'ALTER TABLE socket_io_attachments DROP CONSTRAINT reject_all',
+    );
+    expect(beaSocket.receivedEvents).toEqual([{ event: 'sync:required' }]);
+  });
+
   test('closes the socket of a session that signs out', async () => {
     const { bea, beaSocket } = await openSplitChat();
     const disconnection = new Promise(resolve =>
