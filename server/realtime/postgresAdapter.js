@@ -20,6 +20,18 @@ export const createPostgresAdapter = ({ db, databaseUrl, logger }) => {
   const logFailure = error =>
     logger.warn({ err: error }, 'socket adapter failed');
 
+  const reportFailure = error => {
+    logFailure(error);
+    events.emit('failure');
+  };
+
+  // The adapter skips its errorHandler when a broadcast with an attachment fails.
+  const runQuery = (text, values) =>
+    db.query(text, values).catch(error => {
+      events.emit('failure');
+      throw error;
+    });
+
   // The adapter reconnects on `end`, so that listener is removed first.
   const endListenClient = () => listenClient?.removeAllListeners('end').end();
 
@@ -45,13 +57,10 @@ export const createPostgresAdapter = ({ db, databaseUrl, logger }) => {
   return {
     events,
     adapter: createAdapter(
-      { query: db.query, connect: connectListenClient },
+      { query: runQuery, connect: connectListenClient },
       {
         payloadThreshold: MAX_NOTIFY_BYTES,
-        errorHandler: error => {
-          logFailure(error);
-          events.emit('failure');
-        },
+        errorHandler: reportFailure,
       },
     ),
     close: async () => {

@@ -11,6 +11,13 @@ import { expect, test as baseTest } from './support/fixtures.js';
 const test = baseTest.extend({
   chat: async ({ server }, provide) =>
     provide(await createConnectedPair(server, 'verified')),
+  openChatAs: ({ openPhone, chat }, provide) =>
+    provide(async member =>
+      openChatWith(
+        await openPhone({ member }),
+        member === chat.ana ? 'Bea' : 'Ana',
+      ),
+    ),
 });
 
 const openChatWith = async (phone, name) => {
@@ -33,17 +40,11 @@ const scrollUp = async (phone, distance) => {
 };
 
 test('a message arrives in real time, and shows as read', async ({
-  openPhone,
+  openChatAs,
   chat,
 }) => {
-  const anaPhone = await openChatWith(
-    await openPhone({ member: chat.ana }),
-    'Bea',
-  );
-  const beaPhone = await openChatWith(
-    await openPhone({ member: chat.bea }),
-    'Ana',
-  );
+  const anaPhone = await openChatAs(chat.ana);
+  const beaPhone = await openChatAs(chat.bea);
   await sendText(anaPhone, 'Dinner in Monti?');
 
   await expect(getBubble(beaPhone, 'Ana: Dinner in Monti?')).toBeInViewport();
@@ -51,14 +52,11 @@ test('a message arrives in real time, and shows as read', async ({
 });
 
 test('a photo and a text sent offline survive a restart, and arrive once and in order', async ({
-  openPhone,
+  openChatAs,
   server,
   chat,
 }) => {
-  const phone = await openChatWith(
-    await openPhone({ member: chat.ana }),
-    'Bea',
-  );
+  const phone = await openChatAs(chat.ana);
   await phone.setOffline(true);
   await phone.pickPhoto('Add a photo', {
     name: 'view.jpg',
@@ -83,14 +81,11 @@ test('a photo and a text sent offline survive a restart, and arrive once and in 
 });
 
 test('catches up on what arrived while she was offline', async ({
-  openPhone,
+  openChatAs,
   server,
   chat,
 }) => {
-  const phone = await openChatWith(
-    await openPhone({ member: chat.ana }),
-    'Bea',
-  );
+  const phone = await openChatAs(chat.ana);
   await phone.setOffline(true);
   await insertMessages(server, { connectionId: chat.connectionId, count: 120 });
   await phone.setOffline(false);
@@ -98,14 +93,11 @@ test('catches up on what arrived while she was offline', async ({
 });
 
 test('reconnects after the server drops her socket', async ({
-  openPhone,
+  openChatAs,
   server,
   chat,
 }) => {
-  const phone = await openChatWith(
-    await openPhone({ member: chat.ana }),
-    'Bea',
-  );
+  const phone = await openChatAs(chat.ana);
   await sendText(phone, 'Before');
   await phone.getText(/Sent$/).waitFor();
   const accountCheck = phone.page.waitForRequest('**/v1/me');
@@ -118,14 +110,11 @@ test('reconnects after the server drops her socket', async ({
 });
 
 test('returns to Welcome when her session is revoked during a chat', async ({
-  openPhone,
+  openChatAs,
   server,
   chat,
 }) => {
-  const phone = await openChatWith(
-    await openPhone({ member: chat.ana }),
-    'Bea',
-  );
+  const phone = await openChatAs(chat.ana);
   await server.db.query('DELETE FROM sessions WHERE user_id = $1', [
     chat.ana.id,
   ]);
@@ -133,17 +122,11 @@ test('returns to Welcome when her session is revoked during a chat', async ({
 });
 
 test('a block from the menu closes the chat on the other phone', async ({
-  openPhone,
+  openChatAs,
   chat,
 }) => {
-  const anaPhone = await openChatWith(
-    await openPhone({ member: chat.ana }),
-    'Bea',
-  );
-  const beaPhone = await openChatWith(
-    await openPhone({ member: chat.bea }),
-    'Ana',
-  );
+  const anaPhone = await openChatAs(chat.ana);
+  const beaPhone = await openChatAs(chat.bea);
   await anaPhone.tapButton('More options');
   await anaPhone.tapDialogButton('Block');
   await anaPhone.getByRole('dialog', 'Block Bea?').waitFor();
@@ -157,12 +140,12 @@ test('a block from the menu closes the chat on the other phone', async ({
 
 test.describe('a long chat', () => {
   let phone;
-  test.beforeEach(async ({ openPhone, server, chat }) => {
+  test.beforeEach(async ({ openChatAs, server, chat }) => {
     await insertMessages(server, {
       connectionId: chat.connectionId,
       count: 130,
     });
-    phone = await openChatWith(await openPhone({ member: chat.ana }), 'Bea');
+    phone = await openChatAs(chat.ana);
     await expect(getBubble(phone, 'Bea: Message 130')).toBeInViewport();
   });
 

@@ -49,7 +49,6 @@ export const startServerProcess = async ({
     url: await waitForReport('url'),
     pid: child.pid,
     sentPushes,
-    isRunning: () => child.exitCode === null && child.signalCode === null,
     readPeakMemoryBytes: () => {
       child.send('reportMemory');
       return waitForReport('peakMemoryBytes');
