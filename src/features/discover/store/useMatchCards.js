@@ -15,9 +15,3 @@ export const useMatchCards = createPagedResource({
   loadPage: (segment, cursor) =>
     getApi().get(SEGMENT_PATHS[segment], { params: { cursor } }),
 });
-
-export const removeMemberCards = memberId =>
-  useMatchCards.updateAll(data => ({
-    ...data,
-    items: data.items.filter(card => card.id !== memberId),
-  }));
