@@ -55,7 +55,7 @@ export const DEMO_POSTCARDS = {
     template: 'film',
     picture: 'berlin',
     orientation: 'portrait',
-    caption: 'Skipped the conference dinner for this.',
+    caption: 'Skipped the keynote for this.',
     tips: [
       'Register ahead for the Reichstag dome. What a ramp.',
       'Stamp a paper ticket before you board.',

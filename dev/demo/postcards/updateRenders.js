@@ -2,6 +2,7 @@
 // Usage: node dev/demo/postcards/updateRenders.js
 import { writeFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
+import { findCity } from '../../../server/features/cities/queries.js';
 import { createPhone } from '../../../test/e2e/support/phone.js';
 import {
   composePostcard,
@@ -16,6 +17,7 @@ import {
 } from '../../../test/support/browser.js';
 import { prepareTemplate } from '../../../test/support/databases.js';
 import { startTestServer } from '../../../test/support/testServer.js';
+import { findDemoIds } from '../seedDemoData.js';
 import { DEMO_POSTCARDS } from './demoPostcards.js';
 import { drawDemoPhoto, getRenderPath } from './images.js';
 
@@ -26,8 +28,11 @@ const server = await startTestServer({
 const browser = await chromium.launch({ executablePath: findChromium() });
 
 try {
+  const { cityIds } = await findDemoIds(server.db);
   for (const [postcardKey, postcard] of Object.entries(DEMO_POSTCARDS)) {
-    const author = await createMemberWithQuiz(server);
+    const [, cityKey] = postcardKey.split('-');
+    const city = await findCity(server.db, { cityId: cityIds[cityKey] });
+    const author = await createMemberWithQuiz(server, { homeCity: city.name });
     const page = await browser.newPage({ viewport: PHONE_VIEWPORT });
     const phone = createPhone(page, server);
     await phone.openApp();
@@ -35,7 +40,7 @@ try {
     await phone.tapButton('Postcards');
     await composePostcard(phone, {
       ...postcard,
-      cityQuery: postcardKey.split('-')[1],
+      chipLabel: city.name,
       photo: await drawDemoPhoto(postcard),
     });
     await phone.tapButton('Publish');

@@ -20,23 +20,16 @@ const choosePostcardPhoto = (phone, buffer) =>
     buffer,
   });
 
-/** Opens the form and fills it in. The city is the chip `chipLabel`, or else the result of `cityQuery`. */
+/** Opens the form and fills it in. The city is the chip `chipLabel`, or else Rome. */
 export const composePostcard = async (
   phone,
-  {
-    photo,
-    template = 'classic',
-    chipLabel,
-    cityQuery = 'Rome',
-    caption = '',
-    tips = [],
-  } = {},
+  { photo, template = 'classic', chipLabel, caption = '', tips = [] } = {},
 ) => {
   await phone.tapButton('New postcard');
   await choosePostcardPhoto(phone, photo ?? (await createJpeg()));
   await phone.page.getByRole('radio', { name: template }).click();
   if (chipLabel) await phone.getByRole('radio', chipLabel).click();
-  else await phone.pickCity('Trip or city', cityQuery);
+  else await phone.pickCity('Trip or city', 'Rome');
   await phone.getField('Caption').fill(caption);
   for (const [index, tip] of tips.entries()) {
     await phone.tapButton('Add a tip');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { listAllIds } from '../../support/members.js';
 import {
   createAuthorAndFollower,
   insertBareMembers,
@@ -11,16 +12,7 @@ import { setUpServer } from '../support/setUpServer.js';
 
 const server = setUpServer();
 
-const listAllIds = async (member, url = '/v1/postcards?') => {
-  const ids = [];
-  let cursor = '';
-  do {
-    const { body } = await member.get(`${url}&cursor=${cursor}`);
-    ids.push(...body.items.map(item => item.id));
-    cursor = body.nextCursor;
-  } while (cursor);
-  return ids;
-};
+const listFeedIds = member => listAllIds(member, '/v1/postcards');
 
 describe('authors', () => {
   let follower, followedPostcard, ownPostcard;
@@ -36,23 +28,23 @@ describe('authors', () => {
   });
 
   test('the feed has her own and followed postcards, newest first', async () => {
-    expect(await listAllIds(follower)).toEqual([
+    expect(await listFeedIds(follower)).toEqual([
       ownPostcard.id,
       followedPostcard.id,
     ]);
   });
 
   test('includeOwn=false omits her own', async () => {
-    expect(
-      await listAllIds(follower, '/v1/postcards?includeOwn=false'),
-    ).toEqual([followedPostcard.id]);
+    const { body } = await follower.get('/v1/postcards?includeOwn=false');
+
+    expect(body.items.map(item => item.id)).toEqual([followedPostcard.id]);
   });
 
   test("a profile lists only its member's postcards", async () => {
     expect(
       await listAllIds(
         await server.createMember(),
-        `/v1/members/${follower.id}/postcards?`,
+        `/v1/members/${follower.id}/postcards`,
       ),
     ).toEqual([ownPostcard.id]);
   });
@@ -70,7 +62,7 @@ test.each([
   const postcard = await publishPostcard(server, author);
   await server.db.query(sql, [author.id, follower.id]);
 
-  expect(await listAllIds(follower)).toEqual([]);
+  expect(await listFeedIds(follower)).toEqual([]);
   for (const url of [
     `/v1/postcards/${postcard.id}`,
     `/v1/members/${author.id}/postcards`,
@@ -131,7 +123,7 @@ test('the pages hold each visible followed postcard once, in order, also with eq
             right.second - left.second || (left.id < right.id ? 1 : -1),
         )
         .map(postcard => postcard.id);
-      expect(await listAllIds(viewer)).toEqual(expectedIds);
+      expect(await listFeedIds(viewer)).toEqual(expectedIds);
     }),
     { seed: 6, numRuns: 8 },
   );

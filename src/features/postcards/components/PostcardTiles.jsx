@@ -41,7 +41,7 @@ export const PostcardTiles = ({
   const postcards = data?.items ?? [];
   const ownPendingItems = usePendingPostcards(postcards);
   const pendingItems = isOwn ? ownPendingItems : [];
-  const openEditor = () => navigation.navigate('PostcardForm');
+  const openForm = () => navigation.navigate('PostcardForm');
 
   if (postcards.length + pendingItems.length === 0) {
     if (!data && !error) return <Spinner />;
@@ -62,7 +62,7 @@ export const PostcardTiles = ({
         icon="images-outline"
         title={t(`${emptyKey}.title`)}
         subtitle={t(`${emptyKey}.message`)}
-        onPress={isOwn ? openEditor : undefined}
+        onPress={isOwn ? openForm : undefined}
       />
     );
   }
@@ -74,7 +74,7 @@ export const PostcardTiles = ({
         label={t('postcards.new')}
         icon="add"
         title={t('postcards.newShort')}
-        onPress={openEditor}
+        onPress={openForm}
       />
     ),
     ...pendingItems.map(({ id, payload, photos, status }) => (

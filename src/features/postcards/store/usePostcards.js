@@ -65,6 +65,3 @@ export const replaceCachedPostcard = postcard =>
 
 export const removeCachedPostcard = postcardId =>
   updateLists(items => excludePostcard(items, postcardId));
-
-export const removeCachedAuthor = memberId =>
-  updateLists(items => items.filter(item => item.author.id !== memberId));
