@@ -119,3 +119,25 @@ test('A second warning follows the first', async ({ openPhone, server }) => {
   await phone.tapDialogButton('I understand');
   await expect(phone.getText(/Second message/)).toBeVisible();
 });
+
+test('A warning sent while her socket is down shows when it connects', async ({
+  openPhone,
+  server,
+}) => {
+  const { editor, target, reportId } = await createOpenReport(server);
+  const phone = await openPhone();
+  let allowSockets;
+  const socketsAllowed = new Promise(resolve => {
+    allowSockets = resolve;
+  });
+  await phone.page.routeWebSocket(/socket\.io/, async socket => {
+    await socketsAllowed;
+    socket.connectToServer();
+  });
+  await phone.restartApp();
+  await phone.signIn(target.email);
+
+  await decideReport(editor, reportId, { action: 'warn' });
+  allowSockets();
+  await expect(phone.getText('A warning from our editors')).toBeVisible();
+});
