@@ -36,7 +36,7 @@ export const MemberActions = ({
         <Badge
           tone="rose"
           icon="sparkles"
-          label={t('profile.matchScore', { score: match.score })}
+          label={t('discover.score', { score: match.score })}
         />
       )}
       <MatchReason match={match} />

@@ -7,6 +7,7 @@ import { useMatchCards } from '../../discover/store/useMatchCards';
 import { useFollowList } from '../../follows/store/useFollowList';
 import { usePostcards } from '../../postcards/store/usePostcards';
 import { useMemberProfile } from '../../profile/store/useMemberProfile';
+import { usePastTrips } from '../../trips/store/usePastTrips';
 
 const MEMBER_LISTS = [
   useConversations,
@@ -41,6 +42,7 @@ export const evictMember = async memberId => {
   await Promise.allSettled([
     ...MEMBER_LISTS.map(resource => evictListItems(resource, memberId)),
     evictChats(memberId),
+    usePastTrips.remove(memberId),
     useMemberProfile.remove(memberId),
   ]);
   refreshResources();
