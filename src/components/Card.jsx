@@ -1,4 +1,10 @@
-import { createStyles, RADIUS, SPACE, useColors } from '../constants/theme';
+import {
+  CARD_SHADOW,
+  createStyles,
+  RADIUS,
+  SPACE,
+  useColors,
+} from '../constants/theme';
 import { Column } from './Layout';
 
 /** An outlined card, or a tinted one if `tone` is given. */
@@ -18,8 +24,19 @@ export const Card = ({ tone, gap = 'sm', style, ...props }) => {
   );
 };
 
+/** A large card with a shadow and no padding, for content that starts with a picture. */
+export const RaisedCard = props => {
+  const styles = useStyles();
+  return <Column style={styles.raised} {...props} />;
+};
+
 const useStyles = createStyles(colors => ({
   card: { padding: SPACE.lg, borderRadius: RADIUS.md },
+  raised: {
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.surface,
+    boxShadow: CARD_SHADOW,
+  },
   outlined: {
     borderWidth: 1,
     borderColor: colors.line,

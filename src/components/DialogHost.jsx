@@ -1,12 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../services/connectivity';
 import { Button } from './Button';
 import { closeDialog, useDialog } from './dialogs';
@@ -14,6 +8,7 @@ import { Column } from './Layout';
 import { ListRow } from './ListRow';
 import { SheetPanel } from './Sheet';
 import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
 
 const dismissDialog = () => closeDialog();
 
@@ -76,18 +71,9 @@ const Confirmation = ({
 export const DialogHost = ({ children }) => {
   const dialog = useDialog(state => state.dialog);
 
+  useHardwareBack(dialog !== null, dismissDialog);
   useEffect(() => {
-    if (!dialog) return undefined;
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        dismissDialog();
-        return true;
-      },
-    );
-    return () => subscription.remove();
+    if (dialog) Keyboard.dismiss();
   }, [dialog]);
 
   return (

@@ -10,7 +10,7 @@ import { getSessionStage, useSession } from '../services/session';
 import { MemberServices } from './MemberServices';
 import { RootStack } from './RootStack';
 
-initializeI18n(features.map(feature => feature.strings).filter(Boolean));
+initializeI18n(features.map(feature => feature.strings));
 
 export const Root = () => {
   useSessionLifecycle();
@@ -35,7 +35,7 @@ export const Root = () => {
           theme={theme}
           documentTitle={{ enabled: false }}
         >
-          <RootStack stage={stage} account={session.account} />
+          <RootStack stage={stage} session={session} />
           {stage === 'member' && <MemberServices />}
         </NavigationContainer>
       </DialogHost>

@@ -11,15 +11,18 @@ const listAudiences = (stage, account) => [
   ...(stage === 'member' && account.role === 'editor' ? ['editor'] : []),
 ];
 
-const getFirstRouteName = (stage, account, screens) => {
-  if (stage === 'signedOut') return 'Welcome';
-  if (stage === 'onboarding') return 'Onboarding';
-  if (stage === 'suspended') return 'Suspended';
-  return account.profile.personalityType || !screens.Quiz ? 'Tabs' : 'Quiz';
+const FIRST_ROUTE_NAMES = {
+  signedOut: 'Welcome',
+  onboarding: 'Onboarding',
+  suspended: 'Suspended',
+  member: 'Tabs',
 };
 
 /** Registers only the screens that the session's `stage` and role may open. */
-export const RootStack = ({ stage, account }) => {
+export const RootStack = ({
+  stage,
+  session: { account, hasJustOnboarded },
+}) => {
   const screenGroups = listAudiences(stage, account).flatMap(audience =>
     features.map(feature => feature.screens?.[audience]),
   );
@@ -29,7 +32,11 @@ export const RootStack = ({ stage, account }) => {
   );
   return (
     <Stack.Navigator
-      initialRouteName={getFirstRouteName(stage, account, screens)}
+      initialRouteName={
+        stage === 'member' && hasJustOnboarded
+          ? 'Quiz'
+          : FIRST_ROUTE_NAMES[stage]
+      }
       screenOptions={{ headerShown: false }}
     >
       {Object.entries(screens).map(([name, component]) => (

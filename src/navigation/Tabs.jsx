@@ -7,8 +7,8 @@ const TAB_ORDER = ['Discover', 'Guides', 'Chats', 'Deals', 'Profile'];
 const Tab = createBottomTabNavigator();
 
 const tabs = TAB_ORDER.map(
-  name => features.find(feature => feature.tab?.name === name)?.tab,
-).filter(Boolean);
+  name => features.find(feature => feature.tab?.name === name).tab,
+);
 
 const renderTabBar = props => <TabBar {...props} tabs={tabs} />;
 

@@ -4,6 +4,7 @@ export const useSession = create(() => ({
   isRestored: false,
   token: null,
   account: null,
+  hasJustOnboarded: false,
 }));
 
 export const getAccountId = () => useSession.getState().account?.id ?? null;

@@ -25,6 +25,7 @@ beforeEach(async () => {
   server = createFakeAccountsServer({ account: ACCOUNT_WITHOUT_RESULT });
   await renderApp({ server });
   await signIn();
+  await pressButton('Take the quiz');
   await pressButton('Start the quiz');
 });
 

@@ -1,14 +1,6 @@
 import { createJpeg } from '../support/images.js';
 import { expect, test } from './support/fixtures.js';
-
-const fillOnboarding = async (openPhone, birthDate) => {
-  const phone = await openPhone({ member: { email: 'ana@example.test' } });
-  await phone.getByRole('checkbox', 'I am a woman').click();
-  await phone.getField('Display name').fill('Ana');
-  await phone.getField('Birth date').fill(birthDate);
-  await phone.pickCity('Home city', 'Lisbon');
-  return phone;
-};
+import { fillOnboarding } from './support/onboarding.js';
 
 const listProfiles = async server =>
   (

@@ -1,6 +1,7 @@
 import { buildAnswers } from '../support/matching.js';
 import { expect, test } from './support/fixtures.js';
 import { answerQuestions } from './support/matching.js';
+import { fillOnboarding } from './support/onboarding.js';
 
 test('Quiz result', async ({ server, openPhone }) => {
   const phone = await openPhone({
@@ -24,6 +25,7 @@ test('Discover offers the quiz after she postpones it', async ({
     member: await server.createMember({ quizAnswers: null }),
   });
   await phone.tapButton('Maybe later');
+  await phone.restartApp();
   await phone.tapButton('Take the quiz');
   await expect(phone.getButton('Start the quiz')).toBeVisible();
 });

@@ -5,6 +5,7 @@ import {
   insertWishCity,
   upsertTrip,
 } from '../../server/features/trips/queries.js';
+import { listAllItems } from './members.js';
 
 /** Builds quiz answers from one option number for each axis. An omitted axis gets option 1. */
 export const buildAnswers = (optionsByAxis = {}) =>
@@ -57,15 +58,5 @@ export const createSwapPair = async (
 };
 
 /** Reads every page of `segment`, which is swaps, same-destination or followed. */
-export const listAllCards = async (viewer, segment) => {
-  const cards = [];
-  let cursor = '';
-  do {
-    const { body } = await viewer.get(
-      `/v1/discover/${segment}?cursor=${cursor}`,
-    );
-    cards.push(...body.items);
-    cursor = body.nextCursor;
-  } while (cursor);
-  return cards;
-};
+export const listAllCards = (viewer, segment) =>
+  listAllItems(viewer, `/v1/discover/${segment}`);

@@ -33,8 +33,9 @@ const visitNewMemberScreens = async ({ openPhone, server, inspectScreen }) => {
     quizAnswers: null,
   });
   const phone = await openPhone({ member });
+  await phone.tapButton('Take the quiz');
   await inspectScreen(phone, 'quiz-intro');
-  await phone.tapButton('Maybe later');
+  await phone.tapButton('Back');
   await phone.tapButton('Your trips and wish cities');
   await inspectScreen(phone, 'trips-empty');
   await phone.tapButton(/^Wish cities/);

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
+import { RaisedCard } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAction } from '../../../components/useAction';
-import {
-  CARD_SHADOW,
-  createStyles,
-  RADIUS,
-  SPACE,
-} from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { formatDayAndTime } from '../../../i18n/formatDates';
 import { CardPicture } from '../../discover/components/CardPicture';
 import { MatchReason } from '../../discover/components/MatchReason';
@@ -37,7 +33,6 @@ export const AcceptanceNotice = ({ style }) => {
 
 export const RequestCard = ({ connection, onDeclined }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const { member, match, activeAt } = connection;
 
@@ -49,7 +44,7 @@ export const RequestCard = ({ connection, onDeclined }) => {
   });
 
   return (
-    <View style={styles.card}>
+    <RaisedCard>
       <Touchable
         onPress={() => navigation.navigate('Member', { memberId: member.id })}
       >
@@ -85,16 +80,11 @@ export const RequestCard = ({ connection, onDeclined }) => {
           <MemberMenuButton member={member} />
         </Row>
       </Column>
-    </View>
+    </RaisedCard>
   );
 };
 
-const useStyles = createStyles(colors => ({
-  card: {
-    borderRadius: RADIUS.lg,
-    backgroundColor: colors.surface,
-    boxShadow: CARD_SHADOW,
-  },
+const styles = StyleSheet.create({
   details: { padding: SPACE.lg },
   action: { flex: 1 },
-}));
+});

@@ -1,6 +1,4 @@
-import { Header } from '../../../components/Header';
-import { ResourceState } from '../../../components/ResourceState';
-import { Screen, ScrollContent } from '../../../components/Screen';
+import { ResourceStateScreen } from '../../../components/ResourceStateScreen';
 import { Chat } from '../../chat/screens/Chat';
 import { SelfieGate } from '../../selfie-gate/screens/SelfieGate';
 import { useConnection } from '../store/useConnection';
@@ -17,14 +15,7 @@ const SCREENS_BY_STATE = {
 export const Conversation = ({ route }) => {
   const resource = useConnection(route.params.connectionId);
   const connection = resource.data;
-  if (!connection)
-    return (
-      <Screen header={<Header />}>
-        <ScrollContent>
-          <ResourceState resource={resource} />
-        </ScrollContent>
-      </Screen>
-    );
+  if (!connection) return <ResourceStateScreen resource={resource} />;
   const StateScreen = SCREENS_BY_STATE[connection.state];
   return <StateScreen key={connection.id} connection={connection} />;
 };

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Badge } from '../../../components/Badge';
+import { RaisedCard } from '../../../components/Card';
 import { CityCover } from '../../../components/CityCover';
 import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import {
-  CARD_SHADOW,
   createStyles,
   RADIUS,
   SPACE,
@@ -46,7 +46,7 @@ export const DealCard = ({ deal, index }) => {
   const styles = useStyles();
   const { city } = deal;
   return (
-    <View testID="deal-card" style={styles.card}>
+    <RaisedCard testID="deal-card">
       <View style={styles.picture}>
         <CityCover
           city={city}
@@ -81,16 +81,11 @@ export const DealCard = ({ deal, index }) => {
       <Column gap="sm" style={styles.section}>
         <DealActions key={deal.id} deal={deal} />
       </Column>
-    </View>
+    </RaisedCard>
   );
 };
 
 const useStyles = createStyles(colors => ({
-  card: {
-    borderRadius: RADIUS.lg,
-    backgroundColor: colors.surface,
-    boxShadow: CARD_SHADOW,
-  },
   picture: {
     minHeight: 124,
     padding: SPACE.md,

@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { RaisedCard } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Touchable } from '../../../components/Touchable';
-import {
-  CARD_SHADOW,
-  createStyles,
-  RADIUS,
-  SPACE,
-} from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { useIsOnline } from '../../../services/connectivity';
 import { ConnectButton } from '../../connections/components/ConnectButton';
 import { FollowButton } from '../../follows/components/FollowButton';
@@ -19,12 +15,11 @@ import { SharedTraits } from './SharedTraits';
 
 export const MatchCard = ({ card }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { member, score, axisScores, match, connection, isFollowing } = card;
   return (
-    <View testID="match-card" style={styles.card}>
+    <RaisedCard testID="match-card">
       <Touchable
         accessibilityHint={t('discover.openProfileHint')}
         onPress={() => navigation.navigate('Member', { memberId: member.id })}
@@ -56,17 +51,12 @@ export const MatchCard = ({ card }) => {
           onPress={() => navigation.navigate('Report', { member })}
         />
       </Row>
-    </View>
+    </RaisedCard>
   );
 };
 
-const useStyles = createStyles(colors => ({
-  card: {
-    borderRadius: RADIUS.lg,
-    backgroundColor: colors.surface,
-    boxShadow: CARD_SHADOW,
-  },
+const styles = StyleSheet.create({
   details: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   actions: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   action: { flexGrow: 1 },
-}));
+});

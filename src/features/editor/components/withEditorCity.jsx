@@ -1,6 +1,4 @@
-import { Header } from '../../../components/Header';
-import { ResourceState } from '../../../components/ResourceState';
-import { Screen, ScrollContent } from '../../../components/Screen';
+import { ResourceStateScreen } from '../../../components/ResourceStateScreen';
 import { useEditorCity } from '../store/useEditorCities';
 import { useEditorPlaces } from '../store/useEditorPlaces';
 
@@ -9,14 +7,7 @@ const createLoader = (propName, useResource) => LoadedScreen => {
     const resource = useResource(props.route.params.cityId);
     if (resource.data)
       return <LoadedScreen {...props} {...{ [propName]: resource.data }} />;
-    return (
-      <Screen>
-        <Header />
-        <ScrollContent>
-          <ResourceState resource={resource} />
-        </ScrollContent>
-      </Screen>
-    );
+    return <ResourceStateScreen resource={resource} />;
   };
   return ResourceLoader;
 };

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { ButtonPair } from '../../../components/ButtonPair';
 import {
   CoverHeader,
   useHeaderCollapse,
@@ -20,7 +21,6 @@ import {
   confirmUnfeature,
   featureCity,
 } from '../cityActions';
-import { ButtonPair } from '../components/ButtonPair';
 import { GuideChecklist } from '../components/GuideChecklist';
 import { GuideStatusBadge } from '../components/GuideTile';
 import { withEditorCity } from '../components/withEditorCity';

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Layout';
+import { ButtonPair } from '../../../components/ButtonPair';
 import { useAction } from '../../../components/useAction';
 import { joinDetails } from '../../../i18n/formatText';
 import { getDevice } from '../../../services/runtime';
@@ -28,21 +26,13 @@ export const TravelButtons = ({ guide, place }) => {
     });
 
   return (
-    <Row gap="md">
-      <Button
-        variant="outline"
-        label={t('place.showDriver')}
-        onPress={showDriver}
-        style={styles.button}
-      />
-      <Button
-        icon="navigate"
-        label={t('place.directions')}
-        onPress={openDirections}
-        style={styles.button}
-      />
-    </Row>
+    <ButtonPair
+      secondary={{ label: t('place.showDriver'), onPress: showDriver }}
+      primary={{
+        icon: 'navigate',
+        label: t('place.directions'),
+        onPress: openDirections,
+      }}
+    />
   );
 };
-
-const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: 8 } });

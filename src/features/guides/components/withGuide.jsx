@@ -1,6 +1,4 @@
-import { Header } from '../../../components/Header';
-import { ResourceState } from '../../../components/ResourceState';
-import { Screen, ScrollContent } from '../../../components/Screen';
+import { ResourceStateScreen } from '../../../components/ResourceStateScreen';
 import { findPlace, useFeaturedCities, useGuide } from '../store/useGuide';
 
 /** Renders `GuideScreen` with the `guide`, `savedAt` and `place` of the route's `cityId` and optional `placeId`. */
@@ -21,18 +19,12 @@ export const withGuide = GuideScreen => {
       );
 
     return (
-      <Screen>
-        <Header
-          title={
-            useFeaturedCities.getData()?.find(city => city.id === cityId)?.name
-          }
-        />
-        <ScrollContent>
-          <ResourceState
-            resource={guide ? { error: { code: 'notFound' } } : resource}
-          />
-        </ScrollContent>
-      </Screen>
+      <ResourceStateScreen
+        title={
+          useFeaturedCities.getData()?.find(city => city.id === cityId)?.name
+        }
+        resource={guide ? { error: { code: 'notFound' } } : resource}
+      />
     );
   };
   return GuideLoader;

@@ -29,12 +29,12 @@ const formSchema = onboardingSchema.shape({
   ),
 });
 
-const completeOnboarding = async values =>
-  setAccount(
-    await getServices().accounts.completeOnboarding(
-      await uploadProfilePhoto(values),
-    ),
+const completeOnboarding = async values => {
+  const account = await getServices().accounts.completeOnboarding(
+    await uploadProfilePhoto(values),
   );
+  await setAccount(account, { hasJustOnboarded: true });
+};
 
 export const Onboarding = ({ navigation }) => {
   const { t } = useTranslation();

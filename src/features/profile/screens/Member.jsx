@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../../components/Header';
-import { ResourceState } from '../../../components/ResourceState';
-import { Screen, ScrollContent } from '../../../components/Screen';
+import { ResourceStateScreen } from '../../../components/ResourceStateScreen';
 import { refreshResources } from '../../../services/resource';
 import { getAccountId } from '../../../services/session';
 import { PostcardGrid } from '../../postcards/components/PostcardGrid';
@@ -15,14 +13,7 @@ import { useMemberProfile } from '../store/useMemberProfile';
 export const Member = ({ navigation, route }) => {
   const { t } = useTranslation();
   const resource = useMemberProfile(route.params.memberId);
-  if (!resource.data)
-    return (
-      <Screen header={<Header />}>
-        <ScrollContent>
-          <ResourceState resource={resource} />
-        </ScrollContent>
-      </Screen>
-    );
+  if (!resource.data) return <ResourceStateScreen resource={resource} />;
 
   const { member, isFollower } = resource.data;
   const isOwnProfile = member.id === getAccountId();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,15 +13,15 @@ import { PageIntro } from '../../../components/PageIntro';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { useHardwareBack } from '../../../components/useHardwareBack';
 import { SPACE } from '../../../constants/theme';
 import { QUESTION_ICONS } from '../appearance';
-import { useHardwareBack } from '../useHardwareBack';
 
 /** The question at `index`. It writes the chosen option number to the `answers` field of `form`. */
 export const QuizQuestion = ({ form, index, onBack, onNext, onLeave }) => {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'answers' });
-  useHardwareBack(onBack);
+  useHardwareBack(useIsFocused(), onBack);
   const { id } = QUESTIONS[index];
   const { text, options } = t(`quiz.questions.${id}`, { returnObjects: true });
   const isLast = index === QUESTIONS.length - 1;

@@ -14,7 +14,12 @@ const REVOCATION_PREFIX = 'revocation/';
 
 const activateSession = ({ token, account }) => {
   getApi().setToken(token);
-  useSession.setState({ isRestored: true, token, account });
+  useSession.setState({
+    isRestored: true,
+    token,
+    account,
+    hasJustOnboarded: false,
+  });
 };
 
 // If the write fails, the session still works until the app closes.
@@ -28,9 +33,10 @@ export const restoreSession = async () => {
   activateSession(record?.data ?? { token: null, account: null });
 };
 
-export const setAccount = async account => {
+/** `changes` are further session values to set in the same update. */
+export const setAccount = async (account, changes) => {
   if (useSession.getState().account?.id !== account.id) return;
-  useSession.setState({ account });
+  useSession.setState({ account, ...changes });
   await storeSession();
 };
 

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Layout';
+import { SPACE } from '../constants/theme';
+import { Button } from './Button';
+import { Row } from './Layout';
 
 /** Two buttons of equal width. `secondary` and `primary` hold their props. */
 export const ButtonPair = ({ secondary, primary }) => (
@@ -10,4 +11,6 @@ export const ButtonPair = ({ secondary, primary }) => (
   </Row>
 );
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({
+  button: { flex: 1, paddingHorizontal: SPACE.sm },
+});
