@@ -74,7 +74,11 @@ const startDevelopment = async () => {
     createPageHandler: async httpServer => {
       vite = await createViteServer({
         ...viteConfig,
-        server: { middlewareMode: true, hmr: { server: httpServer } },
+        server: {
+          middlewareMode: true,
+          hmr: { server: httpServer },
+          warmup: { clientFiles: ['main.jsx'] },
+        },
       });
       return [
         express

@@ -3,10 +3,9 @@ import { expect, test } from './support/fixtures.js';
 import { answerQuestions } from './support/matching.js';
 import { fillOnboarding } from './support/onboarding.js';
 
-test('Quiz result', async ({ server, openPhone }) => {
-  const phone = await openPhone({
-    member: await server.createMember({ quizAnswers: null }),
-  });
+test('Quiz result', async ({ openPhone }) => {
+  const phone = await fillOnboarding(openPhone);
+  await phone.tapButton('Continue');
   await phone.tapButton('Start the quiz');
   await answerQuestions(phone, buildAnswers({ pace: 4, social: 3 }));
   await expect(phone.getByRole('heading', 'Night Spark')).toBeVisible();
@@ -18,12 +17,10 @@ test('Quiz result', async ({ server, openPhone }) => {
 });
 
 test('Discover offers the quiz after she postpones it', async ({
-  server,
   openPhone,
 }) => {
-  const phone = await openPhone({
-    member: await server.createMember({ quizAnswers: null }),
-  });
+  const phone = await fillOnboarding(openPhone);
+  await phone.tapButton('Continue');
   await phone.tapButton('Maybe later');
   await phone.restartApp();
   await phone.tapButton('Take the quiz');
