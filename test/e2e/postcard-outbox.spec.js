@@ -3,7 +3,6 @@ import { publishPostcard } from '../support/postcards.js';
 import { expect, test } from './support/fixtures.js';
 import {
   composePostcard,
-  createMemberWithQuiz,
   listOwnPostcards,
   refuseUploads,
   waitForPostcard,
@@ -13,7 +12,7 @@ const TRIP_CHIP = 'Rome · May 2020';
 let author, trip, phone, pendingCard;
 
 test.beforeEach(async ({ server, openPhone }) => {
-  author = await createMemberWithQuiz(server);
+  author = await server.createMember();
   trip = await addTrip(server, author, {
     startDate: '2020-05-01',
     endDate: '2020-05-05',

@@ -2,11 +2,7 @@ import sharp from 'sharp';
 import { POSTCARD_TEMPLATES } from '../../common/schemas/postcards.js';
 import { createJpeg } from '../support/images.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  composePostcard,
-  createMemberWithQuiz,
-  waitForPostcard,
-} from './support/postcards.js';
+import { composePostcard, waitForPostcard } from './support/postcards.js';
 
 // ⸻ is wider than the size estimate assumes, so the text must also shrink by measurement.
 const WIDE_CAPTION = '⸻서울🌸'.repeat(70);
@@ -16,7 +12,7 @@ for (const template of POSTCARD_TEMPLATES) {
     server,
     openPhone,
   }) => {
-    const author = await createMemberWithQuiz(server);
+    const author = await server.createMember();
     const phone = await openPhone({ member: author, deviceScaleFactor: 2 });
     await phone.tapButton('Postcards');
     await composePostcard(phone, {

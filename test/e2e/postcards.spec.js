@@ -8,18 +8,14 @@ import {
 } from '../support/postcards.js';
 import { waitForJobs } from '../support/waitUntil.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  composePostcard,
-  createMemberWithQuiz,
-  waitForPostcard,
-} from './support/postcards.js';
+import { composePostcard, waitForPostcard } from './support/postcards.js';
 
 const ROME_POSTCARD = 'Ana’s postcard from Rome';
 let author, follower;
 
 test.beforeEach(async ({ server }) => {
-  author = await createMemberWithQuiz(server);
-  follower = await createMemberWithQuiz(server, { displayName: 'Carla' });
+  author = await server.createMember();
+  follower = await server.createMember({ displayName: 'Carla' });
   await insertFollow(server, follower, author);
 });
 

@@ -6,7 +6,6 @@ import { findCity } from '../../../server/features/cities/queries.js';
 import { createPhone } from '../../../test/e2e/support/phone.js';
 import {
   composePostcard,
-  createMemberWithQuiz,
   waitForPostcard,
 } from '../../../test/e2e/support/postcards.js';
 import {
@@ -32,7 +31,7 @@ try {
   for (const [postcardKey, postcard] of Object.entries(DEMO_POSTCARDS)) {
     const [, cityKey] = postcardKey.split('-');
     const city = await findCity(server.db, { cityId: cityIds[cityKey] });
-    const author = await createMemberWithQuiz(server, { homeCity: city.name });
+    const author = await server.createMember({ homeCity: city.name });
     const page = await browser.newPage({ viewport: PHONE_VIEWPORT });
     const phone = createPhone(page, server);
     await phone.openApp();

@@ -1,17 +1,5 @@
-import { saveQuizResult } from '../../../server/features/quiz/queries.js';
 import { createJpeg } from '../../support/images.js';
-import { buildAnswers } from '../../support/matching.js';
 import { waitUntil } from '../../support/waitUntil.js';
-
-/** A member whose first screen is Discover. */
-export const createMemberWithQuiz = async (server, options) => {
-  const member = await server.createMember(options);
-  await saveQuizResult(server.db, {
-    userId: member.id,
-    answers: buildAnswers(),
-  });
-  return member;
-};
 
 const choosePostcardPhoto = (phone, buffer) =>
   phone.pickPhoto('Choose a photo', {

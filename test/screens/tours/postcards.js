@@ -1,10 +1,6 @@
 import { buildDemoEmail } from '../../../dev/demo/members.js';
 import { drawDemoPhoto } from '../../../dev/demo/postcards/images.js';
-import {
-  composePostcard,
-  createMemberWithQuiz,
-  refuseUploads,
-} from '../../e2e/support/postcards.js';
+import { composePostcard, refuseUploads } from '../../e2e/support/postcards.js';
 
 export default async ({ openPhone, server, inspectScreen }) => {
   const phone = await openPhone({ member: { email: buildDemoEmail('ines') } });
@@ -55,7 +51,7 @@ export default async ({ openPhone, server, inspectScreen }) => {
   await inspectScreen(phone, 'postcards-own');
 
   const newPhone = await openPhone({
-    member: await createMemberWithQuiz(server),
+    member: await server.createMember(),
   });
   await newPhone.tapButton('Postcards');
   await inspectScreen(newPhone, 'postcards-empty');
