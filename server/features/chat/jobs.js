@@ -1,11 +1,11 @@
 import { deliverPush } from '../push/deliverPush.js';
-import { findUnreadMessage } from './queries.js';
+import { findMessageState } from './queries.js';
 
 export const MESSAGE_PUSH_JOB_NAME = 'deliver-message-push';
 
 const deliverMessagePush = async ({ messageId }, context) => {
-  const message = await findUnreadMessage(context.db, { messageId });
-  if (!message?.recipientId) return;
+  const message = await findMessageState(context.db, { messageId });
+  if (!message?.recipientId || message.readAt) return;
   await deliverPush(
     {
       id: messageId,

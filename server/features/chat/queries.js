@@ -111,14 +111,16 @@ export const markMessagesRead = async (
   return lastSequenceNo;
 };
 
-/** Returns null if the message is read or erased. `recipientId` is null if its chat has closed. */
-export const findUnreadMessage = (db, { messageId }) =>
+/** Returns null if the message is erased. `recipientId` is null if its chat has closed. */
+export const findMessageState = (db, { messageId }) =>
   queryRow(
     db,
     {
-      name: 'findUnreadMessage',
-      text: `SELECT sender_id, connection_id, find_chat_partner(sender_id, connection_id) AS recipient_id
-             FROM messages WHERE id = $1 AND read_at IS NULL`,
+      name: 'findMessageState',
+      // A condition on read_at here can make the planner scan the whole index of unread messages.
+      text: `SELECT sender_id, connection_id, read_at,
+               find_chat_partner(sender_id, connection_id) AS recipient_id
+             FROM messages WHERE id = $1`,
     },
     [messageId],
   );
