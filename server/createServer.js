@@ -10,6 +10,8 @@ import { createJobQueue } from './jobQueue.js';
 import { createRateLimits } from './limits/rateLimits.js';
 import { createRealtime } from './realtime/createRealtime.js';
 
+const JOB_POOL_SIZE = 3;
+
 /** Prepares the database and starts the job workers. Without `pushGateway`, no push is queued. */
 export const createServer = async ({
   settings,
@@ -20,6 +22,12 @@ export const createServer = async ({
   pushGateway,
 }) => {
   const db = createDatabase({ databaseUrl: settings.databaseUrl, logger });
+  // Jobs have their own connections, so that a batch never queues ahead of a request.
+  const jobDb = createDatabase({
+    databaseUrl: settings.databaseUrl,
+    logger,
+    poolSize: JOB_POOL_SIZE,
+  });
   await prepareDatabase({ db, settings, mediaStore, clock, logger });
 
   const context = {
@@ -32,10 +40,10 @@ export const createServer = async ({
     db,
     guideCache: createGuideCache({ db, settings, clock, mediaStore }),
     rateLimits: createRateLimits({ db, settings, clock }),
-    jobQueue: createJobQueue({ db, logger }),
+    jobQueue: createJobQueue({ db: jobDb, logger }),
     realtime: createRealtime({ db, settings, logger }),
   };
-  await context.jobQueue.start(jobs, context);
+  await context.jobQueue.start(jobs, { ...context, db: jobDb });
   const app = createApp(routes, context);
 
   return {
@@ -50,7 +58,7 @@ export const createServer = async ({
     close: async () => {
       await context.realtime.close();
       await context.jobQueue.stop();
-      await db.close();
+      await Promise.all([db.close(), jobDb.close()]);
     },
   };
 };

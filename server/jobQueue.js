@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 
-// Bounds both the queries that wait ahead of a request and the jobs that a killed process repeats.
+// Bounds the jobs that a killed process repeats.
 export const JOB_BATCH_SIZE = 100;
 const POLLING_INTERVAL_MS = 500;
 const CRON_POLLING_INTERVAL_MS = 60_000;
@@ -40,15 +40,21 @@ export const createJobQueue = ({ db, logger }) => {
     logger.error({ err: error }, 'job queue failed');
   boss.on('error', logQueueError);
 
-  // Each job is settled separately, so that one failure does not repeat the rest of its batch.
-  const runJob = async (definition, job, context) => {
-    try {
-      await definition.run(job.data, context);
-      await boss.deleteJob(definition.name, job.id);
-    } catch (error) {
-      logger.error({ err: error, job: definition.name }, 'job failed');
-      await boss.fail(definition.name, job.id).catch(logQueueError);
-    }
+  // A failed job is settled separately, so that it does not repeat the rest of its batch.
+  const runBatch = async (definition, jobs, context) => {
+    const completedIds = [];
+    const runJob = async job => {
+      try {
+        await definition.run(job.data, context);
+        completedIds.push(job.id);
+      } catch (error) {
+        logger.error({ err: error, job: definition.name }, 'job failed');
+        await boss.fail(definition.name, job.id).catch(logQueueError);
+      }
+    };
+    await waitForAll(jobs.map(runJob), QUEUE_OPTIONS.expireInSeconds * 1000);
+    if (completedIds.length > 0)
+      await boss.deleteJob(definition.name, completedIds).catch(logQueueError);
   };
 
   // Not boss.work: it sleeps between full batches, and it does not handle a rejection of its own
@@ -62,10 +68,7 @@ export const createJobQueue = ({ db, logger }) => {
       const jobs = await boss.fetch(definition.name, {
         batchSize: JOB_BATCH_SIZE,
       });
-      await waitForAll(
-        jobs.map(job => runJob(definition, job, context)),
-        QUEUE_OPTIONS.expireInSeconds * 1000,
-      );
+      await runBatch(definition, jobs, context);
       // sleep rejects only on abort, which ends the loop.
       if (jobs.length < JOB_BATCH_SIZE)
         await sleep(intervalMs, undefined, { signal }).catch(() => {});

@@ -1,6 +1,5 @@
 import pg from 'pg';
 
-const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 5000;
 
 const types = new pg.TypeOverrides();
@@ -18,10 +17,10 @@ export const isConnectionError = error =>
   CONNECTION_ERROR_CODE.test(error.code ?? '') ||
   CONNECTION_ERROR_MESSAGE.test(error.message);
 
-export const createDatabase = ({ databaseUrl, logger }) => {
+export const createDatabase = ({ databaseUrl, logger, poolSize = 9 }) => {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types,
