@@ -1,6 +1,7 @@
 import { enqueueOutboxItem, useOutboxItems } from '../../../services/outbox';
 import { getServices } from '../../../services/runtime';
 import { ServiceError } from '../../../services/ServiceError';
+import { uploadQueuedImage } from '../../../services/uploadQueuedImage';
 import { isInTimeline, receiveMessage } from './useTimeline';
 
 const getQueueName = connectionId => `chat/${connectionId}`;
@@ -24,7 +25,7 @@ export const queueMessage = ({ connectionId, body, photo }) =>
 const uploadPhoto = async item => {
   if (!item.photos.image) return null;
   if (!uploadedItems.has(item))
-    await getServices().media.uploadImage(item.photos.image, {
+    await uploadQueuedImage(item.photos.image, {
       kind: 'chat',
       id: item.id,
     });

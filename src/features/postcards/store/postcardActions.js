@@ -3,8 +3,8 @@ import { getApi, getDevice, getServices } from '../../../services/runtime';
 import { removeCachedPostcard, replaceCachedPostcard } from './usePostcards';
 
 /** Resolves to the id of the stored image. */
-export const uploadPostcardImage = async (photo, id) =>
-  (await getServices().media.uploadImage(photo, { kind: 'postcard', id })).id;
+const uploadPostcardImage = async photo =>
+  (await getServices().media.uploadImage(photo, { kind: 'postcard' })).id;
 
 /** `photo` has an `id` if the server already stores it. */
 export const updatePostcard = async (

@@ -5,8 +5,8 @@ import {
   useOutboxItems,
 } from '../../../services/outbox';
 import { getApi } from '../../../services/runtime';
-import { ServiceError } from '../../../services/ServiceError';
-import { deletePostcard, uploadPostcardImage } from './postcardActions';
+import { uploadQueuedImage } from '../../../services/uploadQueuedImage';
+import { deletePostcard } from './postcardActions';
 import { addCachedPostcard } from './usePostcards';
 
 const QUEUE = 'postcard';
@@ -29,27 +29,19 @@ export const discardPendingPostcard = async item => {
   });
 };
 
-// Offline, the item waits. If only the upload fails, she is told, instead of it repeating forever.
-const uploadQueuedImage = async (photo, imageId) => {
-  try {
-    return await uploadPostcardImage(photo, imageId);
-  } catch (error) {
-    if (error.code !== 'unreachable') throw error;
-    await getApi().get('/health');
-    throw new ServiceError({
-      code: 'postcardUploadFailed',
-      message: error.message,
-    });
-  }
-};
-
-const sendPostcard = async ({ id, payload, photos }) => {
+const sendPostcard = async ({
+  id,
+  payload: { content, photoId, renderId },
+  photos,
+}) => {
+  await uploadQueuedImage(photos.photo, { kind: 'postcard', id: photoId });
+  await uploadQueuedImage(photos.render, { kind: 'postcard', id: renderId });
   try {
     const { postcard } = await getApi().post('/v1/postcards', {
-      ...payload.content,
+      ...content,
       id,
-      photoId: await uploadQueuedImage(photos.photo, payload.photoId),
-      renderId: await uploadQueuedImage(photos.render, payload.renderId),
+      photoId,
+      renderId,
     });
     await addCachedPostcard(postcard);
   } catch (error) {
