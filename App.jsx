@@ -1,5 +1,7 @@
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ColorSchemeContext } from './src/constants/theme';
 import { Root } from './src/navigation/Root';
 import { setRuntime } from './src/services/runtime';
 
@@ -8,7 +10,9 @@ export const App = ({ device, services }) => {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <Root />
+        <ColorSchemeContext value={useColorScheme()}>
+          <Root />
+        </ColorSchemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

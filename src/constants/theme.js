@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 // These colors lie on pictures or on the rose fill, so both color schemes share them.
 export const FIXED_COLORS = {
@@ -114,8 +115,12 @@ export const TEXT_STYLES = {
   captionStrong: { fontFamily: FONTS.bold, fontSize: 13, lineHeight: 18 },
 };
 
-export const useColors = () =>
-  useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+/** The root subscribes to the color scheme once; a subscription in every Text slows down lists. */
+export const ColorSchemeContext = createContext('light');
+
+const useIsDark = () => useContext(ColorSchemeContext) === 'dark';
+
+export const useColors = () => (useIsDark() ? DARK_COLORS : LIGHT_COLORS);
 
 /** Returns a hook that gives the style sheet of `buildStyles(colors)` for the current color scheme. */
 export const createStyles = buildStyles => {
@@ -143,4 +148,4 @@ const DARK_MAP_COLORS = {
 };
 
 export const useMapColors = () =>
-  useColorScheme() === 'dark' ? DARK_MAP_COLORS : LIGHT_MAP_COLORS;
+  useIsDark() ? DARK_MAP_COLORS : LIGHT_MAP_COLORS;

@@ -8,6 +8,29 @@ const refreshListeners = new Set();
 export const refreshResources = () =>
   refreshListeners.forEach(listener => listener());
 
+// `navigation` is undefined outside a screen.
+const subscribeToRefreshTriggers = (navigation, refresh) => {
+  const isFocused = () => navigation?.isFocused() ?? true;
+  const refreshIfFocused = () => isFocused() && refresh();
+  refreshListeners.add(refreshIfFocused);
+
+  // A new screen also gets a focus event, which would repeat the load of its mount.
+  let hasBeenCovered = !isFocused();
+  const removeBlurListener = navigation?.addListener('blur', () => {
+    hasBeenCovered = true;
+  });
+  const removeFocusListener = navigation?.addListener(
+    'focus',
+    () => hasBeenCovered && refresh(),
+  );
+
+  return () => {
+    refreshListeners.delete(refreshIfFocused);
+    removeBlurListener?.();
+    removeFocusListener?.();
+  };
+};
+
 /**
  * Returns a hook, `useResource(key)`, that shows stored data at once and reloads it on mount, on
  * screen focus, on reconnect and when the app returns to the foreground. A null `key` loads nothing.
@@ -29,15 +52,8 @@ export const createResource = options => {
 
     useEffect(() => {
       if (key === null) return undefined;
-      const refreshIfFocused = () =>
-        (navigation?.isFocused() ?? true) && refresh();
       refresh();
-      refreshListeners.add(refreshIfFocused);
-      const removeFocusListener = navigation?.addListener('focus', refresh);
-      return () => {
-        refreshListeners.delete(refreshIfFocused);
-        removeFocusListener?.();
-      };
+      return subscribeToRefreshTriggers(navigation, refresh);
     }, [key, navigation, refresh]);
 
     return { ...entry, refresh };

@@ -13,6 +13,12 @@ import {
 // savedAt is null while the data is in memory only.
 export const EMPTY_ENTRY = { data: undefined, error: null, savedAt: null };
 
+// Most refreshes return the same data, which then needs no render and no write.
+const reuseIfEqual = (previousData, data) =>
+  data === previousData || JSON.stringify(data) === JSON.stringify(previousData)
+    ? previousData
+    : data;
+
 /** The cache-then-network store behind `createResource`, which documents the options. */
 export const createResourceCache = ({
   name,
@@ -53,10 +59,10 @@ export const createResourceCache = ({
 
   const setData = async (key, data) => {
     const entry = bindToAccount(key);
-    const isStored =
-      data === getEntry(key).data && getEntry(key).savedAt !== null;
-    patchEntry(key, { data, error: null });
-    if (isStored || scope === 'memory') return;
+    const { data: previousData, error, savedAt } = getEntry(key);
+    const isUnchanged = data === previousData;
+    if (!isUnchanged || error) patchEntry(key, { data, error: null });
+    if (scope === 'memory' || (isUnchanged && savedAt !== null)) return;
     entry.patch({
       savedAt: await writeRecord(getPrefix() + key, toStored(data)).catch(
         () => null,
@@ -84,7 +90,7 @@ export const createResourceCache = ({
         });
       const data = await load(key, getEntry(key).data);
       if (entry.isCurrent() && !refreshState.hasLocalChange)
-        await setData(key, data);
+        await setData(key, reuseIfEqual(getEntry(key).data, data));
     } catch (error) {
       logUnexpectedError(error);
       // The member may no longer read this entry, for example after a block.

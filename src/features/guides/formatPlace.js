@@ -40,7 +40,7 @@ export const describeOpeningStatus = (schedule, cityMinute) => {
     color: isOpen && minutesLeft <= CLOSING_SOON_MINUTES ? 'notice' : color,
     detail: t(`hours.${state}.${isSoon ? 'time' : 'dayAndTime'}`, {
       time: formatClock(changeMinute),
-      day: formatDayName(getDayNumber(changeMinute)),
+      day: isSoon ? null : formatDayName(getDayNumber(changeMinute)),
     }),
   };
 };

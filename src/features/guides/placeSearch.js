@@ -12,18 +12,21 @@ export const buildSearchIndex = (places, describePlace) =>
 const NO_MATCH = 3;
 
 // A term matches anywhere in a name, because many scripts have no spaces, but only at a word start elsewhere.
-const rankTerm = ({ nameKey, detailWords, tipWords }, term) => {
-  if (nameKey.includes(term)) return 0;
-  if (detailWords.includes(` ${term}`)) return 1;
-  return tipWords.includes(` ${term}`) ? 2 : NO_MATCH;
+const createTermRanker = term => {
+  const wordStart = ` ${term}`;
+  return ({ nameKey, detailWords, tipWords }) => {
+    if (nameKey.includes(term)) return 0;
+    if (detailWords.includes(wordStart)) return 1;
+    return tipWords.includes(wordStart) ? 2 : NO_MATCH;
+  };
 };
 
 /** Returns the places that match every word of `query`: by name first, then by details, then by tip. */
 export const searchPlaces = (searchIndex, query) => {
-  const terms = foldWords(query).split(' ');
+  const termRankers = foldWords(query).split(' ').map(createTermRanker);
   const placesByRank = [[], [], []];
   for (const entry of searchIndex) {
-    const rank = Math.max(...terms.map(term => rankTerm(entry, term)));
+    const rank = Math.max(...termRankers.map(rankEntry => rankEntry(entry)));
     if (rank !== NO_MATCH) placesByRank[rank].push(entry.place);
   }
   return placesByRank.flat();

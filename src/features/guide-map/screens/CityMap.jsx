@@ -11,7 +11,6 @@ import {
   ScrollContent,
   useBottomInset,
 } from '../../../components/Screen';
-import { Segments } from '../../../components/Segments';
 import { Text } from '../../../components/Text';
 import {
   CARD_SHADOW,
@@ -23,6 +22,7 @@ import { useIsOnline } from '../../../services/connectivity';
 import { CategoryChips } from '../../guides/components/CategoryChips';
 import { FilterBar } from '../../guides/components/FilterBar';
 import { PlaceRow } from '../../guides/components/PlaceRow';
+import { SectionTabs } from '../../guides/components/SectionTabs';
 import { withGuide } from '../../guides/components/withGuide';
 import {
   clearFilters,
@@ -30,6 +30,7 @@ import {
   usePlaceContext,
 } from '../../guides/store/usePlaceFilters';
 import { requestPosition } from '../../guides/store/usePosition';
+import { useSectionSelection } from '../../guides/store/useSectionSelection';
 import { GuideMap } from '../components/GuideMap';
 import { MapCaption } from '../components/MapCaption';
 import { useMapCamera } from '../useMapCamera';
@@ -46,10 +47,8 @@ export const CityMap = withGuide(
     const { t } = useTranslation();
     const styles = useStyles();
     const bottomInset = useBottomInset();
-    const [{ section, category }, setSelection] = useState({
-      section: route.params.section ?? null,
-      category: route.params.category ?? null,
-    });
+    const { section, category, selectSection, selectCategory } =
+      useSectionSelection(route.params);
     const [selectedPlaceId, setSelectedPlaceId] = useState(focusPlace?.id);
     const [failures, setFailures] = useState({ streets: false, sketch: false });
     const isSketch = !useIsOnline() || !guide.mapStyleUrl || failures.streets;
@@ -80,20 +79,17 @@ export const CityMap = withGuide(
 
     const clearAll = () => {
       clearFilters();
-      setSelection({ section, category: null });
+      selectCategory(null);
     };
 
     return (
       <Screen>
         <HeaderBar style={styles.header}>
           <BackButton />
-          <Segments
-            options={SECTION_OPTIONS.map(value => ({
-              value,
-              label: value ? t(`sections.${value}`) : t('filters.all'),
-            }))}
+          <SectionTabs
+            sections={SECTION_OPTIONS}
             value={section}
-            onChange={value => setSelection({ section: value, category: null })}
+            onChange={selectSection}
             style={styles.segments}
           />
         </HeaderBar>
@@ -104,7 +100,7 @@ export const CityMap = withGuide(
               category={category}
               categoryCounts={categoryCounts}
               matchCount={matchCount}
-              onChange={value => setSelection({ section, category: value })}
+              onChange={selectCategory}
             />
           )}
           <FilterBar

@@ -1,7 +1,24 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CATEGORIES_BY_SECTION } from '../../../../common/guideTaxonomy';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { CATEGORY_APPEARANCE } from '../appearance';
+
+/** A null `category` is the chip for all places. */
+const CategoryChip = memo(({ category, count = 0, isSelected, onChange }) => {
+  const { t } = useTranslation();
+  return (
+    <Chip
+      icon={category && `${CATEGORY_APPEARANCE[category].icon}-outline`}
+      label={t('filters.withCount', {
+        label: t(category ? `categories.${category}.plural` : 'filters.all'),
+        count,
+      })}
+      isSelected={isSelected}
+      onPress={() => onChange(isSelected ? null : category)}
+    />
+  );
+});
 
 export const CategoryChips = ({
   section,
@@ -9,33 +26,24 @@ export const CategoryChips = ({
   categoryCounts,
   matchCount,
   onChange,
-}) => {
-  const { t } = useTranslation();
-  const categories = CATEGORIES_BY_SECTION[section].filter(
-    name => categoryCounts[name] || name === category,
-  );
-  return (
-    <ChipRow key={section}>
-      <Chip
-        label={t('filters.withCount', {
-          label: t('filters.all'),
-          count: matchCount,
-        })}
-        isSelected={!category}
-        onPress={() => onChange(null)}
-      />
-      {categories.map(name => (
-        <Chip
+}) => (
+  <ChipRow key={section}>
+    <CategoryChip
+      category={null}
+      count={matchCount}
+      isSelected={!category}
+      onChange={onChange}
+    />
+    {CATEGORIES_BY_SECTION[section]
+      .filter(name => categoryCounts[name] || name === category)
+      .map(name => (
+        <CategoryChip
           key={name}
-          icon={`${CATEGORY_APPEARANCE[name].icon}-outline`}
-          label={t('filters.withCount', {
-            label: t(`categories.${name}.plural`),
-            count: categoryCounts[name] ?? 0,
-          })}
+          category={name}
+          count={categoryCounts[name]}
           isSelected={name === category}
-          onPress={() => onChange(name === category ? null : name)}
+          onChange={onChange}
         />
       ))}
-    </ChipRow>
-  );
-};
+  </ChipRow>
+);

@@ -6,6 +6,8 @@ import { SPACE } from '../../../constants/theme';
 import { PlaceRow } from './PlaceRow';
 
 const extractKey = place => place.id;
+// About one row. Every filter change renders all rows within this distance again.
+const DRAW_DISTANCE = 120;
 // A filter replaces the rows, so there is no position to maintain.
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
@@ -20,6 +22,7 @@ export const PlaceList = ({ places, placeContext, header, ...listProps }) => {
       data={places}
       keyExtractor={extractKey}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={{ ...useContentPadding(), ...styles.content }}

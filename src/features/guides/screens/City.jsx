@@ -1,47 +1,43 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SECTIONS } from '../../../../common/guideTaxonomy';
-import { Button } from '../../../components/Button';
-import {
-  CoverHeader,
-  useHeaderCollapse,
-} from '../../../components/CoverHeader';
+import { useHeaderCollapse } from '../../../components/CoverHeader';
 import { CoverSheet } from '../../../components/CoverSheet';
 import { EmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/Layout';
 import { OfflineBanner } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { Segments } from '../../../components/Segments';
 import { Text } from '../../../components/Text';
-import { createStyles, SPACE } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { formatDate } from '../../../i18n/formatDates';
 import { CategoryChips } from '../components/CategoryChips';
 import { CityFooter } from '../components/CityFooter';
+import { CityHeading } from '../components/CityHeading';
+import { CityToolbar } from '../components/CityToolbar';
 import { FilterBar } from '../components/FilterBar';
-import { COVER_COLLAPSE_OFFSET, GuideCover } from '../components/GuideCover';
+import { COVER_COLLAPSE_OFFSET } from '../components/GuideCover';
 import { NoResults } from '../components/NoResults';
 import { PlaceList } from '../components/PlaceList';
+import { SectionTabs } from '../components/SectionTabs';
 import { withGuide } from '../components/withGuide';
-import { formatClock } from '../formatPlace';
 import {
   clearFilters,
   useFilteredPlaces,
   usePlaceContext,
 } from '../store/usePlaceFilters';
 import { forgetPosition } from '../store/usePosition';
+import { useSectionSelection } from '../store/useSectionSelection';
 
 const resetBrowsingState = () => {
   clearFilters();
   forgetPosition();
 };
 
-export const City = withGuide(({ guide, savedAt, navigation }) => {
+export const City = withGuide(({ guide, savedAt }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const [{ section, category }, setSelection] = useState({
-    section: SECTIONS[0],
-    category: null,
-  });
+  const { section, category, selectSection, selectCategory } =
+    useSectionSelection({ section: SECTIONS[0] });
   const [isCollapsed, scrollProps] = useHeaderCollapse(COVER_COLLAPSE_OFFSET);
   const placeContext = usePlaceContext(guide);
   const sectionPlaces = useMemo(
@@ -55,31 +51,11 @@ export const City = withGuide(({ guide, savedAt, navigation }) => {
   useEffect(() => resetBrowsingState, []);
 
   const { city } = guide;
-  const openScreen = (name, params) =>
-    navigation.navigate(name, { cityId: city.id, ...params });
-  const selectCategory = nextCategory =>
-    setSelection({ section, category: nextCategory });
   const isNeighborhoods = section === 'neighborhood';
 
   const header = (
     <>
-      <GuideCover
-        guide={guide}
-        title={city.name}
-        subtitle={t('city.localTime', {
-          country: city.country,
-          time: formatClock(placeContext.cityMinute),
-        })}
-      >
-        <Button
-          variant="plain"
-          isCompact
-          icon="shield-checkmark"
-          label={t('essentials.title')}
-          onPress={() => openScreen('Essentials')}
-          style={styles.essentials}
-        />
-      </GuideCover>
+      <CityHeading guide={guide} cityMinute={placeContext.cityMinute} />
       <CoverSheet gap="md" style={styles.sheet}>
         <OfflineBanner
           message={
@@ -88,13 +64,10 @@ export const City = withGuide(({ guide, savedAt, navigation }) => {
               : t('city.offlineNotStored')
           }
         />
-        <Segments
-          options={SECTIONS.map(value => ({
-            value,
-            label: t(`sections.${value}`),
-          }))}
+        <SectionTabs
+          sections={SECTIONS}
           value={section}
-          onChange={value => setSelection({ section: value, category: null })}
+          onChange={selectSection}
         />
         {isNeighborhoods && city.introduction !== '' && (
           <Text color="muted">{city.introduction}</Text>
@@ -121,34 +94,10 @@ export const City = withGuide(({ guide, savedAt, navigation }) => {
 
   return (
     <Screen>
-      <CoverHeader
-        title={city.name}
+      <CityToolbar
+        city={city}
         isCollapsed={isCollapsed}
-        actions={[
-          ...(isCollapsed
-            ? [
-                {
-                  icon: 'shield-checkmark-outline',
-                  label: t('essentials.title'),
-                  onPress: () => openScreen('Essentials'),
-                },
-              ]
-            : []),
-          {
-            icon: 'search-outline',
-            label: t('city.search', { city: city.name }),
-            onPress: () => openScreen('CitySearch'),
-          },
-          {
-            icon: 'map-outline',
-            label: t('city.map'),
-            onPress: () =>
-              openScreen(
-                'CityMap',
-                isNeighborhoods ? {} : { section, category },
-              ),
-          },
-        ]}
+        mapSelection={isNeighborhoods ? {} : { section, category }}
       />
       <PlaceList
         places={places}
@@ -171,7 +120,4 @@ export const City = withGuide(({ guide, savedAt, navigation }) => {
   );
 });
 
-const useStyles = createStyles(colors => ({
-  essentials: { paddingHorizontal: SPACE.lg, backgroundColor: colors.surface },
-  sheet: { paddingBottom: SPACE.sm },
-}));
+const styles = StyleSheet.create({ sheet: { paddingBottom: SPACE.sm } });
