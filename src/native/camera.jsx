@@ -1,12 +1,13 @@
 import { fromByteArray } from 'base64-js';
-import { useImperativeHandle, useSyncExternalStore } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { useImperativeHandle } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   Camera,
   CommonResolutions,
   usePhotoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
+import { useIsInForeground } from '../services/appState';
 import { buildJpegPhoto } from './jpegPhoto';
 
 const OUTPUT_OPTIONS = {
@@ -14,13 +15,6 @@ const OUTPUT_OPTIONS = {
   containerFormat: 'jpeg',
 };
 const JPEG_QUALITY_PERCENT = 85;
-
-const subscribeToAppState = listener => {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-};
-
-const isAppActive = () => AppState.currentState === 'active';
 
 // A selfie is never written to disk, so nothing remains of it after a crash or a retake.
 const capturePhoto = async photoOutput => {
@@ -40,7 +34,7 @@ const capturePhoto = async photoOutput => {
 
 const Viewfinder = ({ ref, style, onReady, onError }) => {
   const photoOutput = usePhotoOutput(OUTPUT_OPTIONS);
-  const isActive = useSyncExternalStore(subscribeToAppState, isAppActive);
+  const isActive = useIsInForeground();
   useImperativeHandle(ref, () => ({
     capturePhoto: () => capturePhoto(photoOutput),
   }));

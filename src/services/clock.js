@@ -1,13 +1,13 @@
-import { AppState } from 'react-native';
+import { onForeground } from './appState';
 
 const TICK_INTERVAL_MS = 5000;
 
-/** Calls `listener` every few seconds and when the app state changes. Returns a function that stops it. */
+/** Calls `listener` every few seconds and on a return to the foreground. Returns a function that stops it. */
 export const subscribeToClock = listener => {
   const timer = setInterval(listener, TICK_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', listener);
+  const removeForegroundListener = onForeground(listener);
   return () => {
     clearInterval(timer);
-    subscription.remove();
+    removeForegroundListener();
   };
 };

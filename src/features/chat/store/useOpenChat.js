@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { SOCKET_EVENTS } from '../../../../common/events';
+import { useIsInForeground } from '../../../services/appState';
 import { CHAT_STATUS_EVENTS } from '../../../services/chat';
 import { getServices } from '../../../services/runtime';
 import { logUnexpectedError } from '../../../services/ServiceError';
@@ -18,19 +18,10 @@ const repeatAfterReconnect = request => {
   );
 };
 
-const subscribeToAppState = listener => {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-};
-
-const isInForeground = () =>
-  !['background', 'inactive'].includes(AppState.currentState);
-
 /** Joins the chat's room, and marks it as read up to `seenSequenceNo` while she is looking at it. */
 export const useOpenChat = ({ connectionId, seenSequenceNo }) => {
   const isFocused = useIsFocused();
-  const isVisible =
-    useSyncExternalStore(subscribeToAppState, isInForeground) && isFocused;
+  const isVisible = useIsInForeground() && isFocused;
 
   useEffect(
     () => repeatAfterReconnect(chat => chat.joinRoom(connectionId)),

@@ -1,6 +1,6 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../../../services/appState';
 import { getDevice } from '../../../services/runtime';
 
 /** `status` is off, denied, starting, ready or failed. */
@@ -27,13 +27,14 @@ export const useCameraStatus = () => {
     }, [startCamera]),
   );
 
-  useEffect(() => {
-    // On Android a permission request itself changes the app state, so asking on every change would loop.
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active' && isInSettings.current) startCamera();
-    });
-    return () => subscription.remove();
-  }, [startCamera]);
+  // On Android a permission request itself changes the app state, so asking on every return would loop.
+  useEffect(
+    () =>
+      onForeground(() => {
+        if (isInSettings.current) startCamera();
+      }),
+    [startCamera],
+  );
 
   return {
     status: isFocused ? status : 'off',
