@@ -15,7 +15,7 @@ import {
 
 const RETRY_INTERVAL_MS = 5000;
 
-// An item is `{ id, kind, queue, sequence, payload, photos, status, error }`; status is sending or failed.
+// `enqueueOutboxItem` builds the items. `status` is sending or failed, and a failed item has an `error`.
 const useOutbox = create(() => ({ items: [] }));
 const activeQueues = new Set();
 let senders = null;
@@ -23,6 +23,11 @@ let senders = null;
 onAccountChange(() => useOutbox.setState({ items: [] }));
 
 const getItems = () => useOutbox.getState().items;
+
+const filterByQueue = (items, queue) =>
+  items.filter(item => item.queue === queue);
+
+export const listOutboxItems = queue => filterByQueue(getItems(), queue);
 
 const setItems = items =>
   useOutbox.setState({
@@ -65,20 +70,26 @@ const changeItem = (itemId, changes) => {
   );
 };
 
+const isServerFailure = ({ status }) => status === 429 || status >= 500;
+
 /** Resolves to false if the queue must pause until the next flush. */
 const sendItem = async item => {
   const accountId = getAccountId();
   try {
     await senders[item.kind](item);
-    await deleteItem(accountId, item);
   } catch (error) {
     if (error.isTransient) return false;
     logUnexpectedError(error);
-    changeItem(item.id, {
-      status: 'failed',
-      error: { code: error.code, details: error.details },
-    });
+    if (item.hasManualRetry) {
+      changeItem(item.id, {
+        status: 'failed',
+        error: { code: error.code, details: error.details },
+      });
+      return true;
+    }
+    if (isServerFailure(error)) return false;
   }
+  await deleteItem(accountId, item).catch(logUnexpectedError);
   return true;
 };
 
@@ -86,8 +97,8 @@ const flushQueue = async queue => {
   if (activeQueues.has(queue)) return;
   activeQueues.add(queue);
   while (senders && isOnline()) {
-    const nextItem = getItems().find(
-      item => item.queue === queue && item.status === 'sending',
+    const nextItem = listOutboxItems(queue).find(
+      item => item.status === 'sending',
     );
     if (!nextItem || !(await sendItem(nextItem))) break;
   }
@@ -118,24 +129,28 @@ const storeNewItem = async (accountId, item) => {
 /**
  * Stores an item and its `photos` (name to photo), then sends it. Items of one `queue` are sent in
  * order. Resolves once the item is stored, and rejects if it could not be.
+ *
+ * With `hasManualRetry`, a refused item stays as failed for its screen to offer a retry. Any other
+ * item is retried while the server fails, and is dropped if the server refuses the request itself.
  */
 export const enqueueOutboxItem = async ({
   kind,
   queue = kind,
   payload,
   photos = {},
-  id = uuid.v4(),
+  hasManualRetry = false,
 }) => {
   lastSequence =
     Math.max(lastSequence, getItems().at(-1)?.sequence ?? 0, Date.now()) + 1;
   const item = {
-    id,
+    id: uuid.v4(),
     kind,
     queue,
     sequence: lastSequence,
     createdAt: new Date().toISOString(),
     payload,
     photos,
+    hasManualRetry,
     status: 'sending',
   };
   const accountId = getAccountId();
@@ -154,6 +169,8 @@ export const retryOutboxItem = itemId => {
 export const discardOutboxItem = item => deleteItem(getAccountId(), item);
 
 export const eraseOutbox = async accountId => {
+  // An item whose photo is still being copied would otherwise be stored after the erasure.
+  await lastWrite;
   await Promise.all(
     (await readStoredItems(accountId)).map(item => deleteItem(accountId, item)),
   );
@@ -161,9 +178,7 @@ export const eraseOutbox = async accountId => {
 };
 
 export const useOutboxItems = queue =>
-  useOutbox(
-    useShallow(({ items }) => items.filter(item => item.queue === queue)),
-  );
+  useOutbox(useShallow(({ items }) => filterByQueue(items, queue)));
 
 /**
  * Restores and sends the signed-in account's items. `sendersByKind` maps each kind to an idempotent

@@ -135,6 +135,35 @@ describe('a failed message', () => {
   });
 });
 
+describe('a photo whose upload alone is cut off', () => {
+  const sendInterruptedPhoto = async () => {
+    const app = await renderChat();
+    app.server.handlers['POST /v1/media'] = () => {
+      throw new Error('Connection reset');
+    };
+    await pressButton('Add a photo');
+    await sendText('The view');
+    await screen.findByText(/^Not sent. The photo didn’t upload/);
+    return app;
+  };
+
+  test('does not hold back the next message', async () => {
+    const { chat } = await sendInterruptedPhoto();
+    await sendText('See you at six');
+    await waitForBodies(chat, ['See you at six']);
+  });
+
+  test('is delivered once by Retry', async () => {
+    const { chat, server } = await sendInterruptedPhoto();
+    server.handlers['POST /v1/media'] = () => ({ data: {} });
+    await pressButton('Retry');
+    await screen.findByText(/· Sent$/);
+    expect(chat.messages).toMatchObject([
+      { body: 'The view', imageUrl: expect.any(String) },
+    ]);
+  });
+});
+
 describe('a queued message when the session ends', () => {
   const queuePrivateMessage = async () => {
     const app = await renderChat();

@@ -1,4 +1,9 @@
-import { enqueueOutboxItem, useOutboxItems } from '../../../services/outbox';
+import {
+  discardOutboxItem,
+  enqueueOutboxItem,
+  listOutboxItems,
+  useOutboxItems,
+} from '../../../services/outbox';
 import { getServices } from '../../../services/runtime';
 import { ServiceError } from '../../../services/ServiceError';
 import { uploadQueuedImage } from '../../../services/uploadQueuedImage';
@@ -12,6 +17,14 @@ const uploadedItems = new WeakSet();
 export const useQueuedMessages = connectionId =>
   useOutboxItems(getQueueName(connectionId));
 
+export const hasQueuedMessages = connectionId =>
+  listOutboxItems(getQueueName(connectionId)).length > 0;
+
+export const discardQueuedMessages = connectionId =>
+  Promise.all(
+    listOutboxItems(getQueueName(connectionId)).map(discardOutboxItem),
+  );
+
 /** Resolves once the message is stored on the phone. */
 export const queueMessage = ({ connectionId, body, photo }) =>
   enqueueOutboxItem({
@@ -19,6 +32,7 @@ export const queueMessage = ({ connectionId, body, photo }) =>
     queue: getQueueName(connectionId),
     payload: { connectionId, body },
     photos: photo ? { image: photo } : {},
+    hasManualRetry: true,
   });
 
 /** Resolves to the image id, which is the message id, or to null for a text message. */

@@ -17,6 +17,7 @@ export const enqueuePostcard = ({ content, city, photo, render }) =>
     queue: QUEUE,
     payload: { content, city, photoId: uuid.v4(), renderId: uuid.v4() },
     photos: { photo, render },
+    hasManualRetry: true,
   });
 
 /** The server can hold a postcard whose response was lost, so a deletion follows the discard. */
