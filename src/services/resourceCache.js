@@ -29,6 +29,8 @@ export const createResourceCache = ({
   const useEntries = create(() => ({}));
   const restorePromises = new Map();
   const activeRefreshes = new Map();
+  // A stored record that is still being read is outdated for these keys.
+  const changedKeys = new Set();
 
   const getEntry = key => useEntries.getState()[key] ?? EMPTY_ENTRY;
   const patchEntry = (key, patch) =>
@@ -47,7 +49,7 @@ export const createResourceCache = ({
     const entry = bindToAccount(key);
     const record =
       scope === 'memory' ? null : await readRecord(getPrefix() + key);
-    if (record && getEntry(key).data === undefined)
+    if (record && !changedKeys.has(key))
       entry.patch({ data: record.data, savedAt: record.savedAt });
   };
 
@@ -61,16 +63,21 @@ export const createResourceCache = ({
     const entry = bindToAccount(key);
     const { data: previousData, error, savedAt } = getEntry(key);
     const isUnchanged = data === previousData;
+    changedKeys.add(key);
     if (!isUnchanged || error) patchEntry(key, { data, error: null });
     if (scope === 'memory' || (isUnchanged && savedAt !== null)) return;
-    entry.patch({
-      savedAt: await writeRecord(getPrefix() + key, toStored(data)).catch(
-        () => null,
-      ),
-    });
+    const writtenAt = await writeRecord(
+      getPrefix() + key,
+      toStored(data),
+    ).catch(() => null);
+    if (getEntry(key).data !== undefined) entry.patch({ savedAt: writtenAt });
   };
 
   const remove = async (key = '') => {
+    // The response in flight would bring the data back, so it is discarded.
+    const refreshState = activeRefreshes.get(key);
+    if (refreshState) refreshState.hasLocalChange = true;
+    changedKeys.add(key);
     patchEntry(key, EMPTY_ENTRY);
     await removeRecords([getPrefix() + key]);
   };
@@ -157,6 +164,7 @@ export const createResourceCache = ({
   onAccountChange(() => {
     restorePromises.clear();
     activeRefreshes.clear();
+    changedKeys.clear();
     useEntries.setState({}, true);
   });
 
