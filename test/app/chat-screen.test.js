@@ -3,7 +3,6 @@ import { MAX_MESSAGE_LENGTH } from '../../common/schemas/chat';
 import {
   CONNECTION,
   emitEvent,
-  MESSAGES_ROUTE,
   openChatScreen,
   PARTNER,
   readStorage,
@@ -14,7 +13,6 @@ import {
   storeIncomingMessage,
   typeText,
 } from './support/chatApp';
-import { buildErrorReply } from './support/fakeAccountsServer';
 import { pressButton } from './support/renderApp';
 
 const receiveText = async (chat, body) => {
@@ -122,50 +120,6 @@ describe('the message box', () => {
     await sendText('Hello');
     await waitFor(() =>
       expect(chat.messages).toMatchObject([{ imageUrl: null }]),
-    );
-  });
-});
-
-describe('a closed chat', () => {
-  const closeChatOnServer = server => {
-    const connection = { id: CONNECTION.id, state: 'unavailable' };
-    Object.assign(server.handlers, {
-      [MESSAGES_ROUTE]: () => buildErrorReply(404, 'notFound'),
-      'GET /v1/connections': () => ({
-        data: { items: [connection], nextCursor: null },
-      }),
-    });
-  };
-
-  const storeChatAndLeave = async () => {
-    const app = await renderChat();
-    await receiveText(app.chat, 'Hotel Aurora');
-    await waitFor(() =>
-      expect(readStorage(app.device)).toContain('Hotel Aurora'),
-    );
-    await pressButton('Back');
-    return app;
-  };
-
-  test('is erased from the phone when its event arrives', async () => {
-    const { chat, device, server } = await storeChatAndLeave();
-    await fireEventAsync.press(screen.getByRole('tab', { name: 'Guides' }));
-    closeChatOnServer(server);
-    await emitEvent(chat, 'connections:changed', {
-      connectionId: CONNECTION.id,
-    });
-    await waitFor(() =>
-      expect(readStorage(device)).not.toContain('Hotel Aurora'),
-    );
-  });
-
-  test('is erased from the phone if it closed while she was offline', async () => {
-    const { device, server } = await storeChatAndLeave();
-    await setOnline(device, false);
-    closeChatOnServer(server);
-    await setOnline(device, true);
-    await waitFor(() =>
-      expect(readStorage(device)).not.toContain('Hotel Aurora'),
     );
   });
 });

@@ -7,7 +7,7 @@ import { Composer } from '../components/Composer';
 import { MessageList } from '../components/MessageList';
 import { buildMessageRows } from '../messageRows';
 import { useQueuedMessages } from '../store/outgoingMessages';
-import { useTimeline } from '../store/useTimeline';
+import { isClosedEntry, useTimeline } from '../store/useTimeline';
 
 /** The chat of a verified `connection`, which is `{ id, member }`. */
 export const Chat = ({ connection }) => {
@@ -26,9 +26,7 @@ export const Chat = ({ connection }) => {
       header={<ChatHeader connection={connection} />}
       offlineMessage={t('chat.offline')}
       footer={
-        resource.error?.code !== 'notFound' && (
-          <Composer connectionId={connectionId} />
-        )
+        !isClosedEntry(resource) && <Composer connectionId={connectionId} />
       }
     >
       {timeline || rows.length > 0 ? (

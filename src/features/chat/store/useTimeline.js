@@ -28,6 +28,11 @@ export const useTimeline = createResource({
   }),
 });
 
+export const isClosedEntry = entry => entry?.error?.code === 'notFound';
+
+export const isChatClosed = connectionId =>
+  isClosedEntry(useTimeline.useEntries.getState()[connectionId]);
+
 const updateTimeline = (connectionId, updateData) =>
   useTimeline.update(
     connectionId,
@@ -35,11 +40,10 @@ const updateTimeline = (connectionId, updateData) =>
   );
 
 export const loadEarlierMessages = async connectionId => {
-  const page = await fetchPage(
-    connectionId,
-    getFirstSequenceNo(useTimeline.getData(connectionId)),
-  );
-  await updateTimeline(connectionId, timeline => mergePage(timeline, page));
+  const shownTimeline = useTimeline.getData(connectionId);
+  if (!shownTimeline) return useTimeline.refresh(connectionId);
+  const page = await fetchPage(connectionId, getFirstSequenceNo(shownTimeline));
+  return updateTimeline(connectionId, timeline => mergePage(timeline, page));
 };
 
 export const isInTimeline = message =>
