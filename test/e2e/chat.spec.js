@@ -80,6 +80,21 @@ test('a photo and a text sent offline survive a restart, and arrive once and in 
   ]);
 });
 
+test('says that the history is missing when only a queued message is on the phone', async ({
+  chat,
+  openPhone,
+}) => {
+  const phone = await openPhone({ member: chat.ana });
+  await phone.openTab('Chats');
+  await phone.getButton(/^Bea ·/).waitFor();
+  await phone.setOffline(true);
+  await phone.tapButton(/^Bea ·/);
+  await sendText(phone, 'On my way');
+  await expect(
+    phone.getText('Earlier messages need a connection.'),
+  ).toBeVisible();
+});
+
 test('catches up on what arrived while she was offline', async ({
   openChatAs,
   server,

@@ -86,13 +86,13 @@ export const MessageList = ({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          hasEarlier ? (
+          hasEarlier || !timeline ? (
             <EarlierMessages
               isLoading={isLoadingEarlier}
               onLoad={loadEarlier}
             />
           ) : (
-            timeline && <ChatIntro member={member} />
+            <ChatIntro member={member} />
           )
         }
       />
