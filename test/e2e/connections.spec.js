@@ -56,6 +56,19 @@ test('Denied push leaves badges only', async ({ server, openPhone }) => {
   expect(await phone.page.getByTestId('push-notice').count()).toBe(0);
 });
 
+test('Going back from an accepted request shows the new connection', async ({
+  server,
+  openPhone,
+}) => {
+  const { bea } = await createConnectedPair(server, 'pending');
+  const phone = await openPhone({ member: bea });
+  await phone.openTab('Chats');
+  await phone.openTab('Requests');
+  await phone.tapButton('Accept');
+  await phone.tapButton('Back');
+  await expect(phone.getButton(/^Ana · Send your selfie/)).toBeVisible();
+});
+
 test('A declined request leaves the list and the badge', async ({
   server,
   openPhone,

@@ -31,14 +31,15 @@ export const AcceptanceNotice = ({ style }) => {
   );
 };
 
-export const RequestCard = ({ connection, onDeclined }) => {
+export const RequestCard = ({ connection, onAccepted, onDeclined }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member, match, activeAt } = connection;
 
-  const [handleAccept, isAccepting] = useAction(async () =>
-    openConversation(navigation, await acceptRequest(connection)),
-  );
+  const [handleAccept, isAccepting] = useAction(async () => {
+    openConversation(navigation, await acceptRequest(connection));
+    onAccepted?.();
+  });
   const [handleDecline, isDeclining] = useAction(async () => {
     if (await confirmDecline(connection)) onDeclined?.();
   });

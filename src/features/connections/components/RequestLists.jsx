@@ -6,21 +6,19 @@ import { EmptyList } from './EmptyList';
 import { AcceptanceNotice, RequestCard } from './RequestCard';
 import { SentRequestRow } from './SentRequestRow';
 
-// The keys reset a pending action when the list recycles a row.
-const renderReceived = ({ item }) => (
-  <RequestCard key={item.id} connection={item} />
-);
-
+// In both lists, the key resets a pending action when a row is recycled.
 const renderSent = ({ item }) => (
   <SentRequestRow key={item.id} connection={item} />
 );
 
-export const ReceivedRequests = () => {
+export const ReceivedRequests = ({ onAccepted }) => {
   const requests = useRequests('received');
   return (
     <PagedList
       resource={requests}
-      renderItem={renderReceived}
+      renderItem={({ item }) => (
+        <RequestCard key={item.id} connection={item} onAccepted={onAccepted} />
+      )}
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponent={
         requests.data?.items.length > 0 ? (

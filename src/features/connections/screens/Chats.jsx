@@ -44,7 +44,9 @@ export const Chats = () => {
           onOpenRequests={() => setSegment('received')}
         />
       )}
-      {segment === 'received' && <ReceivedRequests />}
+      {segment === 'received' && (
+        <ReceivedRequests onAccepted={() => setSegment('conversations')} />
+      )}
       {segment === 'sent' && <SentRequests />}
     </Screen>
   );

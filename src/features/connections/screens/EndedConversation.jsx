@@ -12,7 +12,8 @@ export const EndedConversation = ({ connection }) => {
   const navigation = useNavigation();
 
   const [removeConversation, isRemoving] = useAction(async () => {
-    if (await confirmRemoval(connection)) navigation.goBack();
+    const isRemoved = await confirmRemoval(connection);
+    if (isRemoved && navigation.isFocused()) navigation.goBack();
   });
 
   const openReport = () =>

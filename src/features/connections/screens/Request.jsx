@@ -7,7 +7,9 @@ import { SentRequestRow } from '../components/SentRequestRow';
 
 export const Request = ({ connection }) => {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
+  // She can leave during the request, and going back would then close another screen.
+  const goBack = () => navigation.isFocused() && navigation.goBack();
   return (
     <Screen header={<Header title={t('connections.requestTitle')} />}>
       <ScrollContent>

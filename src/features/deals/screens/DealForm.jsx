@@ -40,7 +40,7 @@ export const DealForm = ({ navigation, route }) => {
     onSubmit: async values => {
       await saveDeal(dealId, values);
       showToast(t('dealForm.saved'));
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
   const { control } = form;
