@@ -1,4 +1,12 @@
+import { expect } from '@playwright/test';
 import { buildDemoEmail } from '../../../dev/demo/members.js';
+
+// The link is the footer of a virtualized list, which moves while rows are measured, so a tap can miss.
+const openLisbonDeals = phone =>
+  expect(async () => {
+    await phone.tapButton('Deals in Lisbon');
+    await expect(phone.getByRole('heading', 'Deals in Lisbon')).toBeVisible();
+  }).toPass();
 
 export default async ({ openPhone, server, inspectScreen }) => {
   const phone = await openPhone({ member: { email: buildDemoEmail('ines') } });
@@ -20,12 +28,12 @@ export default async ({ openPhone, server, inspectScreen }) => {
 
   await phone.openTab('Guides');
   await phone.getButton('Open the Lisbon guide').last().click();
-  await phone.tapButton('Deals in Lisbon');
+  await openLisbonDeals(phone);
   await inspectScreen(phone, 'city-deals');
   await phone.tapButton('Back');
 
   await server.db.query('DELETE FROM deals');
-  await phone.tapButton('Deals in Lisbon');
+  await openLisbonDeals(phone);
   await phone.getButton('See all deals').waitFor();
   await inspectScreen(phone, 'city-deals-empty');
   await phone.tapButton('See all deals');
