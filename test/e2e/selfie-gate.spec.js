@@ -1,3 +1,4 @@
+import { API_HEADER } from '../../common/apiHeader.js';
 import {
   createConnectedPair,
   getStoredState,
@@ -134,7 +135,11 @@ test('A selfie that has not loaded cannot be confirmed', async ({
   const { phone } = await openGate({ server, openPhone, hasSelfies: true });
   await phone.tapButton('Back');
   await phone.page.route('**/other-selfie', route =>
-    route.fulfill({ status: 503, json: { error: { code: 'unavailable' } } }),
+    route.fulfill({
+      status: 503,
+      headers: { [API_HEADER]: '1' },
+      json: { error: { code: 'unavailable' } },
+    }),
   );
   await openConversation(phone, 'Bea');
   await expect(phone.page.getByRole('alert')).toBeVisible();
