@@ -52,3 +52,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* Text in a row shrinks below its longest word, as on a phone. */
+[dir='auto'] {
+  min-width: 0;
+}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { createStyles } from '../constants/theme';
+import { createStyles, SPACE } from '../constants/theme';
 import { HeaderBar } from './Header';
 import { BackButton, IconButton } from './IconButton';
 import { PictureStatusBar } from './PictureStatusBar';
@@ -39,9 +39,10 @@ export const CoverHeader = ({
 
 const useStyles = createStyles(colors => ({
   collapsedBar: {
+    gap: SPACE.xs,
     backgroundColor: colors.background,
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginLeft: SPACE.xs },
 }));

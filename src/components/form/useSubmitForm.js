@@ -1,31 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { get, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { logUnexpectedError } from '../../services/ServiceError';
-import { confirmAction } from '../dialogs';
-
-const useDiscardGuard = (isEnabled, isSaving) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  usePreventRemove(isEnabled, async ({ data }) => {
-    const canLeave =
-      isSaving.current ||
-      (await confirmAction({
-        title: t('discard.title'),
-        message: t('discard.message'),
-        confirmLabel: t('discard.confirm'),
-        cancelLabel: t('discard.cancel'),
-      }));
-    if (canLeave) navigation.dispatch(data.action);
-  });
-};
+import { useLeaveGuard } from './useLeaveGuard';
 
 /**
  * react-hook-form with a yup `schema`. Returns the form plus `submit` and `submitError`. The server's
  * field errors appear beside their fields. Leaving with unsaved changes asks first, unless
- * `guardsChanges` is false or `onSubmit` itself navigates.
+ * `guardsChanges` is false.
  */
 export const useSubmitForm = ({
   schema,
@@ -35,17 +17,16 @@ export const useSubmitForm = ({
 }) => {
   const form = useForm({ resolver: yupResolver(schema), defaultValues });
   const [requestError, setRequestError] = useState(null);
-  const isSaving = useRef(false);
   const { errors, isDirty } = form.formState;
-  useDiscardGuard(guardsChanges && isDirty, isSaving);
+  const runSave = useLeaveGuard(guardsChanges && isDirty);
 
   const saveValues = async values => {
-    if (isSaving.current) return;
-    isSaving.current = true;
     setRequestError(null);
     try {
-      await onSubmit(values);
-      form.reset(form.getValues());
+      await runSave(async () => {
+        await onSubmit(values);
+        form.reset(form.getValues());
+      });
     } catch (error) {
       logUnexpectedError(error);
       const fieldErrors = Object.entries(error.details?.fields ?? {}).filter(
@@ -54,8 +35,6 @@ export const useSubmitForm = ({
       for (const [path, message] of fieldErrors)
         form.setError(path, { message });
       if (fieldErrors.length === 0) setRequestError(error);
-    } finally {
-      isSaving.current = false;
     }
   };
 

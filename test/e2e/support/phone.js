@@ -1,5 +1,18 @@
 import { expect } from '@playwright/test';
 
+// Runs in the page. A read transaction completes only after the writes that were started before it.
+const waitForStorageWrites = () =>
+  new Promise(resolve => {
+    indexedDB.open('wrenway-phone-1').onsuccess = ({
+      target: { result: database },
+    }) => {
+      const [storeName] = database.objectStoreNames;
+      database.transaction(storeName).objectStore(storeName).count().onsuccess =
+        () => resolve();
+      database.close();
+    };
+  });
+
 /** Wraps a Playwright `page` in the actions of a member holding a phone. Locators skip covered screens. */
 export const createPhone = (page, server) => {
   const getByRole = (role, name) => page.getByRole(role, { name, exact: true });
@@ -26,7 +39,10 @@ export const createPhone = (page, server) => {
     /** Opens a bottom tab or a segment, whatever its badge. */
     openTab: name => page.getByRole('tab', { name }).click(),
     openApp: () => page.goto(server.url),
-    restartApp: () => page.reload(),
+    restartApp: async () => {
+      await page.evaluate(waitForStorageWrites);
+      await page.reload();
+    },
 
     signIn: async email => {
       await getButton('Sign in with email').click();

@@ -21,7 +21,7 @@ export const GuideCover = ({ guide, title, subtitle, children }) => {
         style={[styles.titleRow, { marginTop: TITLE_TOP + top / 2 }]}
       >
         <Column fill>
-          <Text role="heading" variant="title" color="white">
+          <Text role="heading" variant="title" color="white" numberOfLines={2}>
             {title}
           </Text>
           <Text color="white">{subtitle}</Text>

@@ -31,9 +31,7 @@ export const useSavedPlaces = () => {
   const { data } = useSyncedPlaces(useIsMember() ? '' : null);
   const outboxItems = useOutboxItems('savedPlace');
   return useMemo(() => {
-    const pendingChanges = outboxItems
-      .filter(item => item.status === 'sending')
-      .map(item => item.payload);
+    const pendingChanges = outboxItems.map(item => item.payload);
     const savedPlaces = pendingChanges.reduce(applyChange, data ?? []);
     return {
       savedPlaces,
