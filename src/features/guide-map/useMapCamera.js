@@ -12,16 +12,16 @@ const CENTRAL_SHARE = 0.55;
 const findMedian = values =>
   values.sort((first, second) => first - second)[Math.floor(values.length / 2)];
 
-const selectCentralPlaces = places => {
-  if (places.length <= MAX_FULLY_FITTED_COUNT) return places;
-  const center = {
-    lat: findMedian(places.map(place => place.lat)),
-    lon: findMedian(places.map(place => place.lon)),
-  };
-  return sortByDistance(places, center).slice(
+const fitCentralPlaces = (places, viewport) => {
+  if (places.length <= MAX_FULLY_FITTED_COUNT)
+    return fitCamera(places, viewport);
+  const lat = findMedian(places.map(place => place.lat));
+  const lon = findMedian(places.map(place => place.lon));
+  const centralPlaces = sortByDistance(places, { lat, lon }).slice(
     0,
     Math.ceil(places.length * CENTRAL_SHARE),
   );
+  return { ...fitCamera(centralPlaces, viewport), center: [lon, lat] };
 };
 
 const buildCloseCamera = ({ lat, lon }) => ({
@@ -34,7 +34,7 @@ export const useMapCamera = ({ city, places, focusPlace, selectionKey }) => {
   const { width, height } = useWindowDimensions();
   const filterKey = JSON.stringify([usePlaceFilters(), selectionKey]);
   const fitPlaces = () =>
-    fitCamera(places.length > 0 ? selectCentralPlaces(places) : [city], {
+    fitCentralPlaces(places.length > 0 ? places : [city], {
       width: width * 0.85,
       height: height * 0.5,
       maxZoom: CLOSE_ZOOM,

@@ -68,6 +68,7 @@ export default async ({ openPhone, inspectScreen }) => {
   await phone.tapButton('Back');
 
   await phone.setOffline(false);
+  await phone.getField('Search cities').scrollIntoViewIfNeeded();
   await inspectScreen(phone, 'guides');
   await phone.tapButton('Saved places');
   await inspectScreen(phone, 'saved-places');
