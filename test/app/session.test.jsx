@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   refreshAccount,
+  setAccount,
   signOut,
 } from '../../src/features/sign-in/store/sessionActions';
 import {
@@ -31,6 +32,41 @@ test('explains an incorrect code', async () => {
   await renderApp();
   await enterSignInCode('000000');
   expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
+});
+
+test('clears an incorrect code', async () => {
+  await renderApp();
+  await enterSignInCode('000000');
+  await screen.findByText(/That code isn’t right/);
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+});
+
+test('keeps the code when the server is unavailable', async () => {
+  const { server } = await renderApp();
+  server.handlers['POST /v1/sign-in'] = () =>
+    buildErrorReply(503, 'unavailable');
+  await enterSignInCode(FIXED_CODE);
+  await screen.findByText(/unavailable for a moment/);
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue(
+    FIXED_CODE,
+  );
+});
+
+test('ignores an account reload that started before a save', async () => {
+  const staleAccount = { ...FIXED_ACCOUNT, profile: null };
+  const server = createFakeAccountsServer({ account: staleAccount });
+  await renderApp({ server });
+  await signIn();
+
+  server.handlers['GET /v1/me'] = jest
+    .fn(() => buildErrorReply(503, 'unavailable'))
+    .mockImplementationOnce(async () => {
+      await setAccount(FIXED_ACCOUNT);
+      return { data: { account: staleAccount } };
+    });
+  await act(refreshAccount);
+
+  expect(await findGuidesTab()).toBeOnTheScreen();
 });
 
 test('resumes an unfinished onboarding', async () => {

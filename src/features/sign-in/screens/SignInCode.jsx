@@ -15,14 +15,23 @@ import { getServices } from '../../../services/runtime';
 import { CodeBoxes } from '../components/CodeBoxes';
 import { signIn } from '../store/sessionActions';
 
+const REJECTED_CODE_ERRORS = ['codeIncorrect', 'codeExpired'];
+
 export const SignInCode = ({ route }) => {
   const { email } = route.params;
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
-  const [submitCode, isSubmitting] = useAction(enteredCode =>
-    signIn({ email, code: enteredCode }).catch(setError),
-  );
+  const [submitCode, isSubmitting] = useAction(async enteredCode => {
+    setError(null);
+    try {
+      await signIn({ email, code: enteredCode });
+    } catch (signInError) {
+      setError(signInError);
+      // Full boxes would ignore the next typed or pasted code.
+      if (REJECTED_CODE_ERRORS.includes(signInError.code)) setCode('');
+    }
+  });
 
   const changeCode = nextCode => {
     if (nextCode === code) return;

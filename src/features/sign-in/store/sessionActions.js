@@ -1,6 +1,6 @@
 import { eraseOutbox } from '../../../services/outbox';
 import { getApi, getDevice, getServices } from '../../../services/runtime';
-import { useSession } from '../../../services/session';
+import { getAccountId, useSession } from '../../../services/session';
 import {
   buildCachePrefix,
   listKeys,
@@ -33,19 +33,32 @@ export const restoreSession = async () => {
   activateSession(record?.data ?? { token: null, account: null });
 };
 
-/** `changes` are further session values to set in the same update. */
-export const setAccount = async (account, changes) => {
-  if (useSession.getState().account?.id !== account.id) return;
-  useSession.setState({ account, ...changes });
+// Orders account updates, so that a slow reload cannot overwrite the result of a later save.
+let lastSequence = 0;
+let appliedSequence = 0;
+
+const applyAccount = async (
+  account,
+  { sequence, hasJustOnboarded = false },
+) => {
+  if (getAccountId() !== account.id || sequence < appliedSequence) return;
+  appliedSequence = sequence;
+  useSession.setState({ account, hasJustOnboarded });
   await storeSession();
 };
+
+/** Stores the `account` that a write returned. `hasJustOnboarded` makes the quiz the first screen. */
+export const setAccount = (account, { hasJustOnboarded } = {}) =>
+  applyAccount(account, { sequence: ++lastSequence, hasJustOnboarded });
 
 /** Keeps the stored account if the server cannot be reached. */
 export const refreshAccount = async () => {
   if (!useSession.getState().token) return;
-  await getServices()
+  const sequence = ++lastSequence;
+  const account = await getServices()
     .accounts.getAccount()
-    .then(setAccount, () => {});
+    .catch(() => null);
+  if (account) await applyAccount(account, { sequence });
 };
 
 export const signIn = async credentials => {
