@@ -146,6 +146,21 @@ test('A previewed draft does not stay in Guides', async ({
   await expect(phone.getButton('Open the Amselberg guide')).toHaveCount(0);
 });
 
+test('A featured guide stays on the phone when the session ends in its console', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openCityPart(
+    { server, openPhone },
+    { city: { name: 'Barcelona' }, partName: 'Preview' },
+  );
+  await phone.getButton('Search Barcelona').waitFor();
+  await server.db.query('DELETE FROM sessions');
+  await phone.tapButton('Back');
+  await phone.tapButton('Guides on this phone');
+  await expect(phone.getButton('Open the Barcelona guide')).toBeVisible();
+});
+
 test('Editor adds a place by hand after correcting its position', async ({
   server,
   openPhone,

@@ -10,6 +10,7 @@ import { CoverSheet } from '../../../components/CoverSheet';
 import { Notice, OfflineBanner } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { useAction } from '../../../components/useAction';
+import { useIsOnline } from '../../../services/connectivity';
 import { logUnexpectedError } from '../../../services/ServiceError';
 import {
   COVER_COLLAPSE_OFFSET,
@@ -27,16 +28,18 @@ import { withEditorCity } from '../components/withEditorCity';
 import { useEditorCity } from '../store/useEditorCities';
 import { useEditorPlaces } from '../store/useEditorPlaces';
 
-// A preview stores the guide on the phone, where a draft would stay readable after sign-out.
-const discardPreview = cityId => {
-  if (!useEditorCity.getData(cityId)?.featured)
-    useGuide.remove(cityId).catch(logUnexpectedError);
-};
-
 export const EditorCity = withEditorCity(({ city, navigation }) => {
   const { t } = useTranslation();
   const [isCollapsed, scrollProps] = useHeaderCollapse(COVER_COLLAPSE_OFFSET);
-  useEffect(() => () => discardPreview(city.id), [city.id]);
+  const isOnline = useIsOnline();
+
+  // A preview stores the guide on the phone, where a draft would stay readable after sign-out.
+  useEffect(() => {
+    if (city.featured) return undefined;
+    return () => {
+      useGuide.remove(city.id).catch(logUnexpectedError);
+    };
+  }, [city.id, city.featured]);
 
   const [toggleFeatured, isToggling] = useAction(() =>
     city.featured ? confirmUnfeature(city) : featureCity(city),
@@ -77,6 +80,7 @@ export const EditorCity = withEditorCity(({ city, navigation }) => {
           {
             icon: 'trash-outline',
             label: t('editor.city.delete'),
+            disabled: !isOnline,
             onPress: removeCity,
           },
         ]}

@@ -7,6 +7,7 @@ import { useSubmitForm } from '../../../components/form/useSubmitForm';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { useAction } from '../../../components/useAction';
+import { useIsOnline } from '../../../services/connectivity';
 import { LabeledField } from '../components/LabeledField';
 import {
   buildEssentialValues,
@@ -18,6 +19,7 @@ import { saveEssentials } from '../store/useEditorCities';
 /** Edits `item` of the Essentials list `listName`, or adds one. */
 export const EditorEssentialForm = ({ route, navigation }) => {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { cityId, listName, item } = route.params;
   const { buildRowProps, choiceField, textFields } = ESSENTIAL_LISTS[listName];
 
@@ -54,7 +56,9 @@ export const EditorEssentialForm = ({ route, navigation }) => {
           {item && (
             <IconButton
               icon="trash-outline"
+              color="error"
               label={t('common.delete')}
+              disabled={!isOnline}
               onPress={deleteItem}
             />
           )}
