@@ -4,18 +4,18 @@ import { MIN_CITY_QUERY_LENGTH } from '../../../../common/limits';
 import { foldText } from '../../../../common/text';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
-import { ResourceState } from '../../../components/ResourceState';
 import { SearchInput } from '../../../components/SearchInput';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
 import { joinDetails } from '../../../i18n/formatText';
+import { ResourceStateRow } from '../../profile/components/ResourceStateRow';
 import { useCitySearch } from '../store/useCitySearch';
 
 const CityResults = ({ query, onSelect }) => {
   const { t } = useTranslation();
   const search = useCitySearch(query);
-  if (!search.data) return <ResourceState resource={search} />;
+  if (!search.data) return <ResourceStateRow resource={search} />;
   if (search.data.length === 0)
     return <Text color="muted">{t('cityPicker.noResults', { query })}</Text>;
   return (

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MINUTE_MS } from '../../../../common/dates';
-import { ResourceState } from '../../../components/ResourceState';
 import { formatClock } from '../../guides/formatPlace';
+import { ResourceStateRow } from '../../profile/components/ResourceStateRow';
 import { useCountries } from '../store/useEditorCities';
 import { SelectField } from './SelectField';
 
@@ -11,7 +11,7 @@ export const CountryFields = ({ form: { control, setValue } }) => {
   const { t } = useTranslation();
   const resource = useCountries();
   const countryCode = useWatch({ control, name: 'countryCode' });
-  if (!resource.data) return <ResourceState resource={resource} />;
+  if (!resource.data) return <ResourceStateRow resource={resource} />;
 
   const { countries, utcOffsets } = resource.data;
   const listCountryZones = code =>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { PUSH_TYPES } from '../../../../common/pushTypes';
 import { Button } from '../../../components/Button';
 import { ToggleRow } from '../../../components/ListRow';
-import { ErrorNotice, Notice } from '../../../components/Notice';
-import { Spinner } from '../../../components/ResourceState';
+import { Notice } from '../../../components/Notice';
 import { useAction } from '../../../components/useAction';
 import { useIsOnline } from '../../../services/connectivity';
 import { getDevice } from '../../../services/runtime';
+import { ResourceStateRow } from '../../profile/components/ResourceStateRow';
 import { usePushPermission } from '../../push/usePushGateway';
 import {
   savePushToggle,
@@ -69,7 +69,8 @@ const BadgesOnlyNotice = ({ hasPushGateway }) => {
 
 export const NotificationToggles = () => {
   const { t } = useTranslation();
-  const { data, error, refresh } = useNotificationSettings();
+  const resource = useNotificationSettings();
+  const { data } = resource;
   return (
     <RowGroup
       title={t('notificationSettings.title')}
@@ -83,19 +84,7 @@ export const NotificationToggles = () => {
             isEnabled={!data.mutedPushTypes.includes(type)}
           />
         ))}
-      {!data && !error && <Spinner />}
-      {!data && error && (
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            variant="plain"
-            isCompact
-            label={t('common.tryAgain')}
-            requiresConnection
-            onPress={refresh}
-          />
-        </>
-      )}
+      {!data && <ResourceStateRow resource={resource} />}
     </RowGroup>
   );
 };

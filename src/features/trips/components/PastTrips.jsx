@@ -6,21 +6,22 @@ import { SectionTitle, TextButton } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { formatMonth } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/formatText';
+import { ResourceStateRow } from '../../profile/components/ResourceStateRow';
 import { usePastTrips } from '../store/usePastTrips';
 import { CityRow } from './CityRow';
-import { TripsPlaceholder } from './TripsPlaceholder';
 
 const INITIAL_ROW_COUNT = 3;
 
 /** The section of another member's profile with her past trips, by month. */
 export const PastTrips = ({ memberId }) => {
   const { t } = useTranslation();
-  const { data: trips, error } = usePastTrips(memberId);
+  const resource = usePastTrips(memberId);
+  const trips = resource.data;
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Column gap="xs">
       <SectionTitle title={t('trips.past')} />
-      {!trips && <TripsPlaceholder error={error} />}
+      {!trips && <ResourceStateRow resource={resource} />}
       {trips?.length === 0 && (
         <Text color="muted">{t('trips.noPastTrips')}</Text>
       )}

@@ -4,10 +4,10 @@ import { IconTile } from '../../../components/IconTile';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { ResourceStateRow } from '../../profile/components/ResourceStateRow';
 import { groupTrips, useTrips } from '../store/useTrips';
 import { THUMBNAIL_SIZE } from './CityRow';
 import { TripRow } from './TripRow';
-import { TripsPlaceholder } from './TripsPlaceholder';
 import { WishCitiesRow } from './WishCitiesRow';
 
 const MAX_ROWS_PER_GROUP = 2;
@@ -16,7 +16,8 @@ const MAX_ROWS_PER_GROUP = 2;
 export const TripsSummary = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: trips, error } = useTrips();
+  const resource = useTrips();
+  const trips = resource.data;
   const { upcomingTrips, pastTrips } = groupTrips(trips ?? []);
   const shownTrips = [upcomingTrips, pastTrips].flatMap(group =>
     group.slice(0, MAX_ROWS_PER_GROUP),
@@ -31,7 +32,7 @@ export const TripsSummary = () => {
           onPress: () => navigation.navigate('Trips'),
         }}
       />
-      {!trips && <TripsPlaceholder error={error} />}
+      {!trips && <ResourceStateRow resource={resource} />}
       {trips && upcomingTrips.length === 0 && (
         <ListRow
           leading={<IconTile icon="add" size={THUMBNAIL_SIZE} />}
