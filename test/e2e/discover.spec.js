@@ -1,4 +1,11 @@
-import { addTrip, addWishCity, createSwapPair } from '../support/matching.js';
+import { PAGE_SIZE } from '../../common/limits.js';
+import {
+  addTrip,
+  addWishCity,
+  createSwapPair,
+  listAllCards,
+} from '../support/matching.js';
+import { failReads } from './support/failReads.js';
 import { expect, test } from './support/fixtures.js';
 import { getMatchCards } from './support/matching.js';
 
@@ -45,6 +52,27 @@ test('No date overlap', async ({ server, openPhone }) => {
   await expect(phone.getText('Bea', { exact: true })).toHaveCount(0);
 });
 
+test('Scrolling loads the second page', async ({ server, openPhone }) => {
+  const [ana] = await createSwapPair(server);
+  for (let index = 0; index < PAGE_SIZE; index++) {
+    const member = await server.createMember({
+      displayName: `Member ${index}`,
+      homeCity: 'Seoul',
+    });
+    await addWishCity(server, member, 'Lisbon');
+  }
+  const { member } = (await listAllCards(ana, 'swaps'))[PAGE_SIZE];
+  const phone = await openPhone({ member: ana });
+  await getMatchCards(phone).first().hover();
+
+  await expect
+    .poll(async () => {
+      await phone.page.mouse.wheel(0, 5000);
+      return phone.getText(member.displayName, { exact: true }).count();
+    })
+    .toBe(1);
+});
+
 test.describe('A match card', () => {
   let phone;
 
@@ -67,6 +95,16 @@ test.describe('A match card', () => {
     await phone.getText('Following').waitFor();
     await phone.openTab('Followed');
     await expect(getMatchCards(phone)).toHaveText([/Bo-ra/]);
+  });
+
+  test('shows a follow from her profile when reloads fail', async () => {
+    await phone.tapButton(/^Bo-ra/);
+    await phone.getText('Past trips', { exact: true }).waitFor();
+    await failReads(phone);
+    await phone.tapButton('Follow');
+    await phone.getButton('Following').waitFor();
+    await phone.tapButton('Back');
+    await expect(getMatchCards(phone)).toHaveText([/Following/]);
   });
 
   test('stays after an offline restart, with its actions disabled', async () => {

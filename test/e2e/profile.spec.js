@@ -1,6 +1,7 @@
 import { createJpeg } from '../support/images.js';
 import { createSwapPair } from '../support/matching.js';
 import { followMember, listAllIds } from '../support/members.js';
+import { failReads } from './support/failReads.js';
 import { expect, test } from './support/fixtures.js';
 import { getMatchCards } from './support/matching.js';
 
@@ -53,6 +54,31 @@ test('She removes a follower', async ({ openPhone, server }) => {
   await phone.tapButton('Remove Bo-ra');
   await phone.tapDialogButton('Remove');
   await expect(phone.getText('No followers yet')).toBeVisible();
+});
+
+test('A removed follower leaves the list when reloads fail', async ({
+  openPhone,
+  server,
+}) => {
+  const { phone } = await openProfile({ openPhone, server });
+  await phone.tapButton('1 Follower');
+  await phone.tapButton('Remove Bo-ra');
+  await failReads(phone);
+  await phone.tapDialogButton('Remove');
+  await expect(phone.getText('No followers yet')).toBeVisible();
+});
+
+test('A trips section that failed to load can be retried', async ({
+  openPhone,
+  server,
+}) => {
+  const { phone, bora } = await openProfile({ openPhone, server });
+  const restoreReads = await failReads(phone, `**/v1/members/${bora.id}/trips`);
+  await openFollower(phone);
+  await phone.getButton(/^That didn’t load/).waitFor();
+  await restoreReads();
+  await phone.tapButton(/^That didn’t load/);
+  await expect(phone.getText('No past trips to show yet.')).toBeVisible();
 });
 
 test('A blocked member leaves the cards stored on the phone', async ({

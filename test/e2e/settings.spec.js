@@ -1,5 +1,7 @@
 import { blockMember } from '../support/members.js';
 import { createOpenReport, decideReport } from '../support/reports.js';
+import { readStorage } from './support/conversations.js';
+import { failReads } from './support/failReads.js';
 import { expect, test } from './support/fixtures.js';
 
 const openSettings = async phone => {
@@ -57,15 +59,31 @@ test('Settings say when there are badges only', async ({
   await expect(phone.getText(/badges on the Chats tab only/)).toBeVisible();
 });
 
-test('She unblocks a member', async ({ openPhone, server }) => {
-  const member = await server.createMember();
-  await blockMember(member, await server.createMember({ displayName: 'Bea' }));
-  const phone = await openPhone({ member });
-  await openSettings(phone);
-  await phone.tapButton('Blocked members');
-  await phone.tapButton('Unblock Bea');
-  await phone.tapDialogButton('Unblock');
-  await expect(phone.getText('You haven’t blocked anyone')).toBeVisible();
+test.describe('An unblocked member', () => {
+  let phone;
+
+  test.beforeEach(async ({ openPhone, server }) => {
+    const member = await server.createMember();
+    await blockMember(
+      member,
+      await server.createMember({ displayName: 'Bea' }),
+    );
+    phone = await openPhone({ member });
+    await openSettings(phone);
+    await phone.tapButton('Blocked members');
+    await phone.tapButton('Unblock Bea');
+  });
+
+  test('leaves the list', async () => {
+    await phone.tapDialogButton('Unblock');
+    await expect(phone.getText('You haven’t blocked anyone')).toBeVisible();
+  });
+
+  test('leaves the list when reloads fail', async () => {
+    await failReads(phone);
+    await phone.tapDialogButton('Unblock');
+    await expect(phone.getText('You haven’t blocked anyone')).toBeVisible();
+  });
 });
 
 test('Deleting her account erases it from the phone', async ({
@@ -74,15 +92,11 @@ test('Deleting her account erases it from the phone', async ({
 }) => {
   const member = await server.createMember();
   const phone = await openPhone({ member });
-  const readStorage = async () =>
-    JSON.stringify(
-      await phone.page.context().storageState({ indexedDB: true }),
-    );
   await openSettings(phone);
-  await expect.poll(readStorage).toContain(member.id);
+  await expect.poll(() => readStorage(phone)).toContain(member.id);
   await deleteAccount(phone);
   await expect(phone.getText(/Your account is deleted/)).toBeVisible();
-  await expect.poll(readStorage).not.toContain(member.id);
+  await expect.poll(() => readStorage(phone)).not.toContain(member.id);
 });
 
 test('A deletion on a revoked session is not reported as done', async ({

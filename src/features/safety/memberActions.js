@@ -3,23 +3,18 @@ import { confirmAction, showActionMenu } from '../../components/dialogs';
 import { showErrorToast, showToast } from '../../components/Toast';
 import { blockMember } from './store/useBlockedMembers';
 
-/** Resolves to true if `member` was blocked. A failure is shown as a toast. */
-export const confirmBlock = async member => {
+const confirmBlock = async ({ navigation, member }) => {
   const name = member.displayName;
   const isConfirmed = await confirmAction({
     title: t('block.title', { name }),
     message: t('block.message'),
     confirmLabel: t('block.action'),
   });
-  if (!isConfirmed) return false;
-  try {
-    await blockMember(member.id);
-  } catch (error) {
-    showErrorToast(error);
-    return false;
-  }
+  if (!isConfirmed) return;
+  await blockMember(member.id);
   showToast(t('block.done', { name }));
-  return true;
+  // Any screen in the stack can be about the blocked member.
+  navigation.popTo('Tabs');
 };
 
 const buildSafetyActions = ({ navigation, member, connectionId, source }) => [
@@ -35,10 +30,7 @@ const buildSafetyActions = ({ navigation, member, connectionId, source }) => [
     icon: 'ban',
     isDestructive: true,
     requiresConnection: true,
-    onPress: async () => {
-      // Any screen in the stack can be about the blocked member.
-      if (await confirmBlock(member)) navigation.popTo('Tabs');
-    },
+    onPress: () => confirmBlock({ navigation, member }).catch(showErrorToast),
   },
 ];
 

@@ -1,30 +1,21 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useAction } from '../../../components/useAction';
-import { setFollowing } from '../store/useFollowList';
+import { setFollowing } from '../store/setFollowing';
 
 export const FollowButton = ({ member, isFollowing, style }) => {
   const { t } = useTranslation();
-  // Holds a saved change until the reload updates `isFollowing`. It has the id because list rows are recycled.
-  const [savedChange, setSavedChange] = useState(null);
-  useEffect(() => setSavedChange(null), [member.id, isFollowing]);
-  const isActive =
-    savedChange?.memberId === member.id ? savedChange.isFollowing : isFollowing;
-
-  const [toggleFollow, isPending] = useAction(async () => {
-    const change = { memberId: member.id, isFollowing: !isActive };
-    await setFollowing(change);
-    setSavedChange(change);
-  });
+  const [toggleFollow, isPending] = useAction(() =>
+    setFollowing({ memberId: member.id, isFollowing: !isFollowing }),
+  );
 
   return (
     <Button
-      variant={isActive ? 'soft' : 'outline'}
+      variant={isFollowing ? 'soft' : 'outline'}
       isCompact
-      label={t(isActive ? 'follows.following' : 'follows.follow')}
+      label={t(isFollowing ? 'follows.following' : 'follows.follow')}
       accessibilityHint={t(
-        isActive ? 'follows.unfollowHint' : 'follows.followHint',
+        isFollowing ? 'follows.unfollowHint' : 'follows.followHint',
         { name: member.displayName },
       )}
       isLoading={isPending}

@@ -1,5 +1,4 @@
 import { createPagedResource } from '../../../services/pagedResource';
-import { refreshResources } from '../../../services/resource';
 import { getApi } from '../../../services/runtime';
 import { getAccountId } from '../../../services/session';
 
@@ -13,13 +12,14 @@ export const useFollowList = createPagedResource({
     getApi().get(`/v1/members/${key}`, { params: { cursor } }),
 });
 
-export const setFollowing = async ({ memberId, isFollowing }) => {
-  const path = `/v1/follows/${memberId}`;
-  await (isFollowing ? getApi().put(path) : getApi().delete(path));
-  refreshResources();
-};
-
 export const removeFollower = async memberId => {
   await getApi().delete(`/v1/followers/${memberId}`);
-  await useFollowList.refresh(buildFollowListKey(getAccountId(), 'followers'));
+  await useFollowList.update(
+    buildFollowListKey(getAccountId(), 'followers'),
+    list =>
+      list && {
+        ...list,
+        items: list.items.filter(item => item.member.id !== memberId),
+      },
+  );
 };

@@ -8,11 +8,13 @@ import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { useAction } from '../../../components/useAction';
 import { formatRelativeDay } from '../../../i18n/formatDates';
+import { useIsOnline } from '../../../services/connectivity';
 import { unblockMember } from '../store/useBlockedMembers';
 
 export const BlockedMemberRow = ({ member }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const name = member.displayName;
   const [confirmUnblock, isPending] = useAction(async () => {
     const isConfirmed = await confirmAction({
@@ -34,6 +36,7 @@ export const BlockedMemberRow = ({ member }) => {
             icon="flag-outline"
             variant="plain"
             label={t('report.title', { name })}
+            disabled={!isOnline}
             onPress={() =>
               navigation.navigate('Report', { member, isBlocked: true })
             }

@@ -15,5 +15,12 @@ export const blockMember = async memberId => {
 
 export const unblockMember = async memberId => {
   await getApi().delete(`/v1/blocks/${memberId}`);
-  await useBlockedMembers.refresh();
+  await useBlockedMembers.update(
+    '',
+    list =>
+      list && {
+        ...list,
+        items: list.items.filter(item => item.id !== memberId),
+      },
+  );
 };

@@ -9,6 +9,15 @@ export const useNotificationSettings = createResource({
 });
 
 export const savePushToggle = async ({ type, isEnabled }) => {
-  const settings = await getApi().put(SETTINGS_PATH, { type, isEnabled });
-  await useNotificationSettings.update('', () => settings);
+  await getApi().put(SETTINGS_PATH, { type, isEnabled });
+  // Only `type` changes, because the responses of two toggles can arrive out of order.
+  await useNotificationSettings.update('', settings => {
+    const otherTypes = settings.mutedPushTypes.filter(
+      mutedType => mutedType !== type,
+    );
+    return {
+      ...settings,
+      mutedPushTypes: isEnabled ? otherTypes : [...otherTypes, type],
+    };
+  });
 };
