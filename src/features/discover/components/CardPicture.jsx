@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MemberPhoto } from '../../../components/Avatar';
-import { Badge } from '../../../components/Badge';
 import { Scrim } from '../../../components/Gradient';
 import { Text } from '../../../components/Text';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { formatCity, joinDetails } from '../../../i18n/formatText';
+import { ScoreBadge } from './ScoreBadge';
 
 export const CardPicture = ({ member, score }) => {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export const CardPicture = ({ member, score }) => {
           <Text variant="heading" color="white" numberOfLines={1}>
             {displayName}
           </Text>
-          <Text color="white" numberOfLines={2}>
+          <Text color="white" numberOfLines={3}>
             {joinDetails(
               formatCity(homeCity),
               personalityType && t(`personalities.${personalityType}.name`),
@@ -28,14 +28,12 @@ export const CardPicture = ({ member, score }) => {
           </Text>
         </View>
       </View>
-      {score !== null && (
-        <Badge
-          tone="rose"
-          icon="sparkles"
-          label={t('discover.score', { score })}
-          style={styles.score}
-        />
-      )}
+      <ScoreBadge
+        score={score}
+        // Rose would blend into the gradient that replaces a missing photo.
+        tone={member.photoUrl ? 'rose' : 'white'}
+        style={styles.score}
+      />
     </View>
   );
 };

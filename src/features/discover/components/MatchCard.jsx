@@ -7,17 +7,16 @@ import { Column, Row } from '../../../components/Layout';
 import { Touchable } from '../../../components/Touchable';
 import { SPACE } from '../../../constants/theme';
 import { useIsOnline } from '../../../services/connectivity';
-import { ConnectButton } from '../../connections/components/ConnectButton';
-import { FollowButton } from '../../follows/components/FollowButton';
 import { CardPicture } from './CardPicture';
 import { MatchReason } from './MatchReason';
+import { MemberButtons } from './MemberButtons';
 import { SharedTraits } from './SharedTraits';
 
 export const MatchCard = ({ card }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { member, score, axisScores, match, connection, isFollowing } = card;
+  const { member, score, axisScores, match } = card;
   return (
     <RaisedCard testID="match-card">
       <Touchable
@@ -31,19 +30,7 @@ export const MatchCard = ({ card }) => {
         </Column>
       </Touchable>
       <Row key={member.id} wrap style={styles.actions}>
-        {(match || connection) && (
-          <ConnectButton
-            member={member}
-            kind={match?.kind}
-            connection={connection}
-            style={styles.action}
-          />
-        )}
-        <FollowButton
-          member={member}
-          isFollowing={isFollowing}
-          style={styles.action}
-        />
+        <MemberButtons entry={card} buttonStyle={styles.action} />
         <IconButton
           icon="flag-outline"
           label={t('discover.report', { name: member.displayName })}

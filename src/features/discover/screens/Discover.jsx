@@ -27,11 +27,12 @@ export const Discover = ({ navigation }) => {
     sameDestination: useMatchCards('sameDestination'),
     followed: useMatchCards('followed'),
   };
+  const resource = cardsBySegment[segment];
   const hasQuizResult = Boolean(useAccount()?.profile.personalityType);
 
   return (
     <Screen
-      offlineMessage={t('discover.offline')}
+      offlineMessage={resource.data && t('discover.offline')}
       header={
         <Header
           isRoot
@@ -62,7 +63,7 @@ export const Discover = ({ navigation }) => {
       />
       <PagedList
         key={segment}
-        resource={cardsBySegment[segment]}
+        resource={resource}
         renderItem={renderCard}
         ItemSeparatorComponent={CardSeparator}
         ListHeaderComponent={

@@ -47,7 +47,12 @@ export const CoverField = ({
         style={styles.cover}
       >
         <Scrim />
-        <Text variant="title" color="white" style={styles.name}>
+        <Text
+          variant="title"
+          color="white"
+          numberOfLines={1}
+          style={styles.name}
+        >
           {city.name}
         </Text>
       </CityCover>

@@ -39,7 +39,7 @@ export const GuideTile = ({ city, onPress }) => {
         <Scrim height="70%" />
         <GuideStatusBadge city={city} style={styles.badge} />
         <Column style={styles.caption}>
-          <Text variant="heading" color="white">
+          <Text variant="heading" color="white" numberOfLines={1}>
             {city.name}
           </Text>
           <Text variant="caption" color="white">

@@ -4,6 +4,7 @@ import { Image, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { RemoteImage } from '../../../components/RemoteImage';
 import { Text } from '../../../components/Text';
@@ -68,10 +69,10 @@ export const PhotoField = ({ control, storedPhotoUrl }) => {
               onPress={pickPhoto}
             />
             {hasPhoto && (
-              <Button
+              <IconButton
+                icon="trash-outline"
                 variant="plain"
-                isCompact
-                label={t('common.remove')}
+                label={t('profileForm.removePhoto')}
                 onPress={() => replacePhoto(null)}
               />
             )}

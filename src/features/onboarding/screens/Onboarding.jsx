@@ -59,7 +59,7 @@ export const Onboarding = ({ navigation }) => {
           onPress: confirmSignOut,
         },
         {
-          label: t('onboarding.deleteAccount'),
+          label: t('deleteAccount.action'),
           icon: 'trash-outline',
           isDestructive: true,
           onPress: () => navigation.navigate('DeleteAccount'),

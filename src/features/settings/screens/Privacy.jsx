@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Header } from '../../../components/Header';
 import { IconTile } from '../../../components/IconTile';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
 import { Screen, ScrollContent } from '../../../components/Screen';
-import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 
 const AUDIENCES = [
@@ -22,16 +22,18 @@ export const Privacy = () => {
       <ScrollContent gap="md">
         {AUDIENCES.map(({ key, icon, tone }) => (
           <Card key={key}>
-            <Row gap="md" align="flex-start">
+            <Row gap="md">
               <IconTile icon={icon} tone={tone} />
-              <Column fill gap="xs">
-                <SectionTitle title={t(`privacy.${key}.title`)} />
-                <Text color="muted">{t(`privacy.${key}.detail`)}</Text>
-              </Column>
+              <Text role="heading" variant="subheading" style={styles.title}>
+                {t(`privacy.${key}.title`)}
+              </Text>
             </Row>
+            <Text color="muted">{t(`privacy.${key}.detail`)}</Text>
           </Card>
         ))}
       </ScrollContent>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

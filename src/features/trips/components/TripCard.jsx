@@ -31,7 +31,7 @@ export const TripCard = ({ trip }) => {
               label={t(`trips.visibilities.${visibility}.name`)}
             />
             <Column>
-              <Text variant="heading" color="white">
+              <Text variant="heading" color="white" numberOfLines={1}>
                 {city.name}
               </Text>
               <Text color="white">

@@ -1,0 +1,24 @@
+import { ConnectButton } from '../../connections/components/ConnectButton';
+import { FollowButton } from '../../follows/components/FollowButton';
+
+/** Connect and Follow for `entry`, a match card or a profile. Connect needs a match or a connection. */
+export const MemberButtons = ({
+  entry: { member, match, connection, isFollowing },
+  buttonStyle,
+}) => (
+  <>
+    {(match || connection) && (
+      <ConnectButton
+        member={member}
+        kind={match?.kind}
+        connection={connection}
+        style={buttonStyle}
+      />
+    )}
+    <FollowButton
+      member={member}
+      isFollowing={isFollowing}
+      style={buttonStyle}
+    />
+  </>
+);
