@@ -1,5 +1,5 @@
 import { refreshResources } from '../../../services/resource';
-import { useTimeline } from '../../chat/store/useTimeline';
+import { eraseChat } from '../../chat/store/closedChats';
 import { useConnection } from '../../connections/store/useConnection';
 import { useConversations } from '../../connections/store/useConversations';
 import { useRequests } from '../../connections/store/useRequests';
@@ -29,10 +29,7 @@ const evictChats = async memberId => {
   await useConnection.restoreAll();
   for (const { data } of Object.values(useConnection.useEntries.getState())) {
     if (data?.member?.id === memberId)
-      await Promise.all([
-        useConnection.remove(data.id),
-        useTimeline.remove(data.id),
-      ]);
+      await Promise.all([useConnection.remove(data.id), eraseChat(data.id)]);
   }
 };
 

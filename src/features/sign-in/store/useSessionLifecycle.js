@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../../../services/appState';
 import {
   onReconnect,
   setServerReachable,
@@ -31,15 +31,12 @@ export const useSessionLifecycle = () => {
     });
     const stopMonitor = startConnectivityMonitor();
     const removeReconnectListener = onReconnect(synchronizeSession);
-    const appStateSubscription = AppState.addEventListener(
-      'change',
-      appState => appState === 'active' && synchronizeSession(),
-    );
+    const removeForegroundListener = onForeground(synchronizeSession);
     restoreSession().then(synchronizeSession);
     return () => {
       stopMonitor();
       removeReconnectListener();
-      appStateSubscription.remove();
+      removeForegroundListener();
       useSession.setState(useSession.getInitialState());
     };
   }, []);
