@@ -107,7 +107,12 @@ test('A deletion on a revoked session is not reported as done', async ({
   await openSettings(phone);
   await phone.tapButton('Delete account');
   await phone.tapButton('Delete my account');
-  await server.db.query('DELETE FROM sessions');
+  // Revoked with the request in flight, because the socket check would otherwise sign her out first.
+  await phone.page.route('**/v1/me', async route => {
+    if (route.request().method() === 'DELETE')
+      await server.db.query('DELETE FROM sessions');
+    await route.continue();
+  });
   await phone.tapDialogButton('Delete for good');
   await expect(
     phone.getText(/before we could confirm the deletion/),
