@@ -9,6 +9,7 @@ import { requireCity } from '../cities/queries.js';
 import { deleteImages } from '../media/images.js';
 import { assertOwnImage } from '../media/queries.js';
 import { deleteAccount } from './deleteAccount.js';
+import { withActiveAccount } from './locks.js';
 import {
   acknowledgeWarning,
   getAccount,
@@ -46,7 +47,7 @@ const completeOnboarding = ({ user, body }, { db, clock }) =>
   });
 
 const editProfile = ({ user, body }, { db, mediaStore }) =>
-  db.runTransaction(async transaction => {
+  withActiveAccount(db, user.id, async transaction => {
     await requireCity(transaction, {
       cityId: body.homeCityId,
       field: 'homeCityId',

@@ -1,5 +1,5 @@
 import { NotFoundError } from '../../http/errors.js';
-import { lockActiveAccount } from '../media/queries.js';
+import { lockActiveAccount } from '../account/locks.js';
 import { assertVisible, lockMemberPair } from '../members/visibility.js';
 import { findOwnConnection } from './queries.js';
 

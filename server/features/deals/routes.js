@@ -1,4 +1,5 @@
 import { NotFoundError } from '../../http/errors.js';
+import { withActiveAccount } from '../account/locks.js';
 import { loadCatalog } from './catalog.js';
 import { editorRoutes } from './editorRoutes.js';
 import {
@@ -32,7 +33,7 @@ const readRedemptions = async ({ user }, { db, clock }) => {
 };
 
 const redeemDeal = ({ user, params: { dealId } }, { db, clock }) =>
-  db.runTransaction(async transaction => {
+  withActiveAccount(db, user.id, async transaction => {
     const now = clock.now();
     const deal = await lockLiveDeal(transaction, { dealId, now });
     if (!deal) throw new NotFoundError('Deal');

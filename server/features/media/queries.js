@@ -45,14 +45,6 @@ export const findReadableImage = (db, { imageId, viewer }) =>
     viewer.role === 'editor' && viewer.status === 'active',
   ]);
 
-/** Returns false unless the account is active; otherwise blocks its deletion until the transaction ends. */
-export const lockActiveAccount = async (transaction, { userId }) =>
-  (await queryRow(
-    transaction,
-    "SELECT id FROM users WHERE id = $1 AND status = 'active' FOR SHARE",
-    [userId],
-  )) !== null;
-
 export const listUnusedImageIds = async (transaction, { uploadedBefore }) => {
   const rows = await queryRows(
     transaction,

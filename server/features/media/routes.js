@@ -3,13 +3,10 @@ import { MAX_IMAGE_BYTES } from '../../../common/limits.js';
 import { fields, yup } from '../../../common/schemas/fields.js';
 import { assertAccess } from '../../http/access.js';
 import { ApiError, InputError, NotFoundError } from '../../http/errors.js';
+import { withActiveAccount } from '../account/locks.js';
 import { encodeImage, IMAGE_CONTENT_TYPE, IMAGE_SIZES } from './encodeImage.js';
 import { storeImage } from './images.js';
-import {
-  assertOwnImage,
-  findReadableImage,
-  lockActiveAccount,
-} from './queries.js';
+import { assertOwnImage, findReadableImage } from './queries.js';
 import { serializeImage } from './serializers.js';
 
 const UPLOADS_PER_MEMBER = { name: 'uploadsPerMember', maxPerHour: 200 };
@@ -58,9 +55,7 @@ const uploadImage = async (
   const image = await encodeImage(request.file.buffer);
   const ownerId = kind === 'cover' ? null : user.id;
 
-  return db.runTransaction(async transaction => {
-    if (!(await lockActiveAccount(transaction, { userId: user.id })))
-      throw new ApiError(403, 'suspended', 'Account is not active');
+  return withActiveAccount(db, user.id, async transaction => {
     const imageId = await storeImage(transaction, {
       mediaStore,
       image,

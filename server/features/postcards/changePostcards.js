@@ -2,8 +2,8 @@ import { MAX_POSTCARDS_PER_DAY } from '../../../common/schemas/postcards.js';
 import { acquireLock } from '../../db/rows.js';
 import { ApiError, InputError, NotFoundError } from '../../http/errors.js';
 import { consumeDailyLimit } from '../../limits/dailyLimits.js';
+import { withActiveAccount } from '../account/locks.js';
 import { deleteImages } from '../media/images.js';
-import { lockActiveAccount } from '../media/queries.js';
 import { assertReferences } from './assertReferences.js';
 import { cropPhoto } from './cropPhoto.js';
 import { enqueueFanOut } from './jobs.js';
@@ -19,9 +19,7 @@ import {
 
 /** Serializes one author's changes with each other and with the deletion of her account. */
 const runAuthorTransaction = (db, userId, callback) =>
-  db.runTransaction(async transaction => {
-    if (!(await lockActiveAccount(transaction, { userId })))
-      throw new ApiError(403, 'suspended', 'Account is not active');
+  withActiveAccount(db, userId, async transaction => {
     await acquireLock(transaction, `postcards:${userId}`);
     await callback(transaction);
   });

@@ -4,6 +4,7 @@ import {
 } from '../../../common/schemas/reports.js';
 import { InputError, NotFoundError } from '../../http/errors.js';
 import { consumeDailyLimit } from '../../limits/dailyLimits.js';
+import { withActiveAccount } from '../account/locks.js';
 import { applyBlock } from '../blocks/applyBlock.js';
 import { announceConnectionChange } from '../connections/blockConnection.js';
 import { assertOtherMember, lockMemberPair } from '../members/visibility.js';
@@ -48,7 +49,9 @@ const fileReport = async ({ user, body }, context) => {
   assertOtherMember({ viewerId: user.id, memberId });
   const now = context.clock.now();
   const report = { ...body, reporterId: user.id, now };
-  const blockedConnection = await context.db.runTransaction(
+  const blockedConnection = await withActiveAccount(
+    context.db,
+    user.id,
     async transaction => {
       await lockMemberPair(transaction, user.id, memberId);
       await assertReportable(transaction, report);

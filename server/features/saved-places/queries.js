@@ -12,7 +12,7 @@ export const listSavedPlaces = (db, { userId }) =>
 export const insertSavedPlace = (db, { userId, placeId }) =>
   db.query(
     `INSERT INTO saved_places (user_id, place_id)
-     SELECT $1, id FROM places WHERE id = $2 AND status = 'published'
+     SELECT $1, id FROM places WHERE id = $2 AND status = 'published' FOR KEY SHARE
      ON CONFLICT DO NOTHING`,
     [userId, placeId],
   );

@@ -1,3 +1,4 @@
+import { withActiveAccount } from '../account/locks.js';
 import {
   deleteSavedPlace,
   insertSavedPlace,
@@ -8,9 +9,10 @@ const readSavedPlaces = async ({ user }, { db }) => ({
   savedPlaces: await listSavedPlaces(db, { userId: user.id }),
 });
 
-const savePlace = async ({ user, params }, { db }) => {
-  await insertSavedPlace(db, { userId: user.id, placeId: params.placeId });
-};
+const savePlace = ({ user, params: { placeId } }, { db }) =>
+  withActiveAccount(db, user.id, async transaction => {
+    await insertSavedPlace(transaction, { userId: user.id, placeId });
+  });
 
 const unsavePlace = async ({ user, params }, { db }) => {
   await deleteSavedPlace(db, { userId: user.id, placeId: params.placeId });

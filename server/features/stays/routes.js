@@ -4,6 +4,7 @@ import {
 } from '../../../common/schemas/stays.js';
 import { acquireLock } from '../../db/rows.js';
 import { ApiError } from '../../http/errors.js';
+import { withActiveAccount } from '../account/locks.js';
 import { requireCity } from '../cities/queries.js';
 import { editorRoutes } from './editorRoutes.js';
 import {
@@ -13,8 +14,11 @@ import {
 } from './queries.js';
 import { serializeStayInterest } from './serializers.js';
 
-const lockInterests = (transaction, userId) =>
-  acquireLock(transaction, `stayInterests:${userId}`);
+const withLockedInterests = (db, userId, callback) =>
+  withActiveAccount(db, userId, async transaction => {
+    await acquireLock(transaction, `stayInterests:${userId}`);
+    return callback(transaction);
+  });
 
 const readInterests = async ({ user }, { db }) => {
   const interests = await listStayInterests(db, { userId: user.id });
@@ -22,8 +26,7 @@ const readInterests = async ({ user }, { db }) => {
 };
 
 const registerInterest = ({ user: { id: userId }, body }, { db, clock }) =>
-  db.runTransaction(async transaction => {
-    await lockInterests(transaction, userId);
+  withLockedInterests(db, userId, async transaction => {
     await requireCity(transaction, { cityId: body.cityId });
     await upsertStayInterest(transaction, {
       ...body,
@@ -44,8 +47,7 @@ const registerInterest = ({ user: { id: userId }, body }, { db, clock }) =>
   });
 
 const withdrawInterest = ({ user, params: { interestId } }, { db }) =>
-  db.runTransaction(async transaction => {
-    await lockInterests(transaction, user.id);
+  withLockedInterests(db, user.id, async transaction => {
     await deleteStayInterest(transaction, { userId: user.id, interestId });
   });
 

@@ -149,5 +149,5 @@ export const createRouteScenario = async (
     return client.sendRequest(method, path, { body });
   };
 
-  return { caller, other, marker, buildRequest, sendRoute };
+  return { caller, other, marker, params, buildRequest, sendRoute };
 };
