@@ -1,6 +1,8 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const DEADLOCK_CODE = '40P01';
+const MAX_DEADLOCK_ATTEMPTS = 3;
 
 const types = new pg.TypeOverrides();
 // pg's default parser converts DATE to local midnight, which shifts the day between time zones.
@@ -17,6 +19,19 @@ export const isConnectionError = error =>
   CONNECTION_ERROR_CODE.test(error.code ?? '') ||
   CONNECTION_ERROR_MESSAGE.test(error.message);
 
+// Cascades lock rows in no fixed order: two members who follow each other can deadlock by deleting
+// their accounts at once. PostgreSQL then rolls one transaction back, and it is safe to repeat.
+const retryOnDeadlock = async runAttempt => {
+  for (let attemptNo = 1; ; attemptNo++) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      if (error.code !== DEADLOCK_CODE || attemptNo === MAX_DEADLOCK_ATTEMPTS)
+        throw error;
+    }
+  }
+};
+
 export const createDatabase = ({ databaseUrl, logger, poolSize = 9 }) => {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -31,8 +46,7 @@ export const createDatabase = ({ databaseUrl, logger, poolSize = 9 }) => {
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
 
-  /** Runs `callback(transaction)` in a transaction, and returns its result. */
-  const runTransaction = async callback => {
+  const attemptTransaction = async callback => {
     const client = await pool.connect();
     let isBroken = false;
     try {
@@ -51,8 +65,11 @@ export const createDatabase = ({ databaseUrl, logger, poolSize = 9 }) => {
   };
 
   return {
-    query: (statement, values) => pool.query(statement, values),
-    runTransaction,
+    query: (statement, values) =>
+      retryOnDeadlock(() => pool.query(statement, values)),
+    /** Returns the result of `callback(transaction)`, which runs again after a deadlock. */
+    runTransaction: callback =>
+      retryOnDeadlock(() => attemptTransaction(callback)),
     close: () => pool.end(),
   };
 };

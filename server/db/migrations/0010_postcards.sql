@@ -13,6 +13,7 @@ CREATE TABLE postcards (
   is_fanned_out boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON postcards (user_id, created_at, id);
+CREATE INDEX ON postcards (city_id);
 CREATE INDEX ON postcards (trip_id) WHERE trip_id IS NOT NULL;
 
 -- Tombstones: an outbox that missed the response must not publish a deleted postcard again.
