@@ -212,6 +212,17 @@ describe('fetching a selfie', () => {
   });
 });
 
+/** Runs the retention job at `time`, and returns how many of `images` remain. */
+const countImagesAt = async (time, images) => {
+  server.clock.setTime(time);
+  await eraseExpiredSelfies(null, server.context);
+  const { rowCount } = await server.db.query(
+    'SELECT DISTINCT media_id FROM media_files WHERE media_id = ANY($1)',
+    [images.map(image => image.id)],
+  );
+  return rowCount;
+};
+
 describe('retention', () => {
   const RETENTION_MS = 7 * DAY_MS;
   let images;
@@ -223,15 +234,8 @@ describe('retention', () => {
     server.clock.setTime(closingTime);
   });
 
-  const countImagesAfter = async elapsedMs => {
-    server.clock.setTime(closingTime + elapsedMs);
-    await eraseExpiredSelfies(null, server.context);
-    const { rowCount } = await server.db.query(
-      'SELECT DISTINCT media_id FROM media_files WHERE media_id = ANY($1)',
-      [images.map(image => image.id)],
-    );
-    return rowCount;
-  };
+  const countImagesAfter = elapsedMs =>
+    countImagesAt(closingTime + elapsedMs, images);
 
   test.each([
     ['both confirm', () => Promise.all([ana, bea].map(confirmSelfie))],
@@ -257,5 +261,54 @@ describe('retention', () => {
 
   test('does not start while the gate is open', async () => {
     expect(await countImagesAfter(2 * RETENTION_MS)).toBe(2);
+  });
+});
+
+describe('an idle gate', () => {
+  const MAX_IDLE_MS = 30 * DAY_MS;
+  let startTime;
+
+  beforeEach(() => {
+    startTime = Date.now();
+    server.clock.setTime(startTime);
+  });
+
+  const resetGate = () => {
+    server.clock.setTime(startTime + MAX_IDLE_MS);
+    return eraseExpiredSelfies(null, server.context);
+  };
+
+  test('loses an unanswered selfie after 30 days', async () => {
+    const { image } = await sendSelfie(ana, connectionId);
+    expect(await countImagesAt(startTime + MAX_IDLE_MS - 1, [image])).toBe(1);
+    expect(await countImagesAt(startTime + MAX_IDLE_MS, [image])).toBe(0);
+  });
+
+  test('counts the days from the later selfie', async () => {
+    const { image } = await sendSelfie(ana, connectionId);
+    server.clock.setTime(startTime + DAY_MS);
+    await sendSelfie(bea, connectionId);
+    expect(await countImagesAt(startTime + MAX_IDLE_MS, [image])).toBe(1);
+  });
+
+  test('returns both members to the camera', async () => {
+    await sendBothSelfies();
+    await resetGate();
+    const expected = { stage: 'capture', hasOtherSelfie: false };
+    expect([await getGate(ana), await getGate(bea)]).toEqual([
+      expected,
+      expected,
+    ]);
+  });
+
+  test('needs both confirmations again after its reset', async () => {
+    await sendBothSelfies();
+    await confirmSelfie(ana);
+    await resetGate();
+    await sendBothSelfies();
+    await confirmSelfie(bea);
+    expect(await getStoredState(server, connectionId)).toBe('selfiePending');
+    await confirmSelfie(ana);
+    expect(await getStoredState(server, connectionId)).toBe('verified');
   });
 });

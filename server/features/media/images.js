@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+const DELETION_BATCH_SIZE = 500;
+
 /** Stores `image`, a result of `encodeImage`, unless `imageId` exists. Returns `imageId`. */
 export const storeImage = async (
   transaction,
@@ -20,4 +22,20 @@ export const storeImage = async (
 export const deleteImages = async (transaction, { mediaStore, imageIds }) => {
   await transaction.query('DELETE FROM media WHERE id = ANY($1)', [imageIds]);
   await mediaStore.remove(transaction, { imageIds });
+};
+
+/** Deletes the images that `listImageIds(transaction, limit)` returns, one transaction per batch. */
+export const deleteImagesInBatches = async (
+  { db, mediaStore },
+  listImageIds,
+) => {
+  const deleteBatch = async transaction => {
+    const imageIds = await listImageIds(transaction, DELETION_BATCH_SIZE);
+    await deleteImages(transaction, { mediaStore, imageIds });
+    return imageIds.length;
+  };
+  let deletedCount;
+  do {
+    deletedCount = await db.runTransaction(deleteBatch);
+  } while (deletedCount === DELETION_BATCH_SIZE);
 };

@@ -45,7 +45,10 @@ export const findReadableImage = (db, { imageId, viewer }) =>
     viewer.role === 'editor' && viewer.status === 'active',
   ]);
 
-export const listUnusedImageIds = async (transaction, { uploadedBefore }) => {
+export const listUnusedImageIds = async (
+  transaction,
+  { uploadedBefore, limit },
+) => {
   const rows = await queryRows(
     transaction,
     `SELECT id FROM media
@@ -56,8 +59,8 @@ export const listUnusedImageIds = async (transaction, { uploadedBefore }) => {
        AND NOT EXISTS (SELECT FROM messages WHERE image_id = media.id)
        AND NOT EXISTS (SELECT FROM postcards WHERE photo_id = media.id)
        AND NOT EXISTS (SELECT FROM postcards WHERE render_id = media.id)
-     FOR UPDATE SKIP LOCKED`,
-    [uploadedBefore],
+     LIMIT $2 FOR UPDATE SKIP LOCKED`,
+    [uploadedBefore, limit],
   );
   return rows.map(row => row.id);
 };

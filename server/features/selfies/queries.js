@@ -50,3 +50,27 @@ export const listExpiredImageIds = async (db, { closedBefore, limit }) => {
   );
   return rows.map(row => row.imageId);
 };
+
+// An open gate whose last step was at or before $1.
+const IS_IDLE_GATE =
+  "state = 'selfiePending' AND gate_closed_at IS NULL AND active_at <= $1";
+
+export const listIdleGates = (db, { idleSince }) =>
+  queryRows(
+    db,
+    `SELECT id, requester_id, addressee_id FROM connections
+     WHERE ${IS_IDLE_GATE} AND EXISTS (SELECT FROM selfies WHERE connection_id = connections.id)`,
+    [idleSince],
+  );
+
+/** Returns the image ids of the deleted selfies. Deletes nothing if the gate is no longer idle. */
+export const deleteIdleSelfies = async (db, { connectionId, idleSince }) => {
+  const rows = await queryRows(
+    db,
+    `DELETE FROM selfies
+     WHERE connection_id = (SELECT id FROM connections WHERE id = $2 AND ${IS_IDLE_GATE})
+     RETURNING image_id`,
+    [idleSince, connectionId],
+  );
+  return rows.map(row => row.imageId);
+};
