@@ -51,6 +51,11 @@ describe('with a push gateway', () => {
     await deliverStayNotices(server.context);
   };
 
+  const exhaustRetries = async () => {
+    for (let runIndex = 0; runIndex <= NOTICE_MAX_ATTEMPTS; runIndex++)
+      await retryAfter(30 * DAY_MS);
+  };
+
   const createOwnerWithFailedMail = async () => {
     const owner = await createOwner(server);
     refusedAddresses.add(owner.email);
@@ -154,9 +159,25 @@ describe('with a push gateway', () => {
 
   test('retries stop at the maximum attempt count', async () => {
     const owner = await createOwnerWithFailedMail();
-    for (let runIndex = 0; runIndex <= NOTICE_MAX_ATTEMPTS; runIndex++)
-      await retryAfter(30 * DAY_MS);
+    await exhaustRetries();
     expect(listMails(owner)).toHaveLength(NOTICE_MAX_ATTEMPTS);
+  });
+
+  test('an owner whose last attempt failed counts as waiting', async () => {
+    await createOwner(server);
+    await createOwnerWithFailedMail();
+    await exhaustRetries();
+    const editor = await server.createMember({ role: 'editor' });
+    expect((await editor.get('/v1/editor/stays')).body.items).toMatchObject([
+      { ownerCount: 2, waitingCount: 1 },
+    ]);
+  });
+
+  test('a later announcement restarts a notice whose last attempt failed', async () => {
+    const owner = await createOwnerWithFailedMail();
+    await exhaustRetries();
+    await announceAndDeliver();
+    expect(listMails(owner)).toHaveLength(NOTICE_MAX_ATTEMPTS + 1);
   });
 
   test('a suspension stops a pending notice', async () => {

@@ -18,6 +18,7 @@ CREATE TABLE stay_notices (
   attempt_count integer NOT NULL DEFAULT 0,
   -- Null after delivery, and after the last attempt.
   next_attempt_at timestamptz,
+  is_delivered boolean NOT NULL DEFAULT false,
   UNIQUE (user_id, city_id)
 );
 CREATE INDEX ON stay_notices (city_id);

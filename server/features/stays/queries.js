@@ -2,6 +2,9 @@ import { PAGE_SIZE } from '../../../common/limits.js';
 import { queryRows } from '../../db/rows.js';
 import { selectCityJson } from '../cities/queries.js';
 
+const HAS_NOTICE_FAILED =
+  '(notice.next_attempt_at IS NULL AND NOT notice.is_delivered)';
+
 export const listStayInterests = (db, { userId }) =>
   queryRows(
     db,
@@ -44,15 +47,15 @@ export const deleteStayInterest = async (
   );
 };
 
-/** Counts the interests of active members by city, most owners first. */
+/** Counts the interests of active members by city, most owners first. An owner whose notice failed is waiting. */
 export const listStayCities = (db, { cursor }) =>
   queryRows(
     db,
     `SELECT totals.*, ${selectCityJson('totals.city_id')} AS city
      FROM (
        SELECT city_id, count(DISTINCT user_id) AS owner_count,
-         count(DISTINCT user_id) FILTER (WHERE notice.id IS NULL) AS waiting_count,
-         max(notice.created_at) AS announced_at,
+         count(DISTINCT user_id) FILTER (WHERE notice.id IS NULL OR ${HAS_NOTICE_FAILED}) AS waiting_count,
+         max(notice.created_at) FILTER (WHERE NOT ${HAS_NOTICE_FAILED}) AS announced_at,
          json_build_object(
            'room', count(*) FILTER (WHERE property_type = 'room'),
            'apartment', count(*) FILTER (WHERE property_type = 'apartment'),
@@ -65,14 +68,15 @@ export const listStayCities = (db, { cursor }) =>
     [cursor?.ownerCount, cursor?.id, PAGE_SIZE + 1],
   );
 
-/** Creates a notice for each active owner in `cityId` who has none. */
+/** Creates a notice for each active owner in `cityId` who has none, and restarts the failed ones. */
 export const insertStayNotices = (db, { cityId, now }) =>
   db.query(
-    `INSERT INTO stay_notices (user_id, city_id, created_at, next_attempt_at)
+    `INSERT INTO stay_notices AS notice (user_id, city_id, created_at, next_attempt_at)
      SELECT user_id, $1, $2, $2 FROM profiles JOIN users ON users.id = user_id
      WHERE status = 'active' AND user_id IN (SELECT user_id FROM stay_interests WHERE city_id = $1)
      ORDER BY user_id FOR KEY SHARE OF profiles
-     ON CONFLICT DO NOTHING`,
+     ON CONFLICT (user_id, city_id) DO UPDATE SET created_at = $2, next_attempt_at = $2, attempt_count = 0
+     WHERE ${HAS_NOTICE_FAILED}`,
     [cityId, now],
   );
 
@@ -103,6 +107,7 @@ export const claimStayNotices = (
   );
 
 export const completeStayNotice = (db, { noticeId }) =>
-  db.query('UPDATE stay_notices SET next_attempt_at = NULL WHERE id = $1', [
-    noticeId,
-  ]);
+  db.query(
+    'UPDATE stay_notices SET next_attempt_at = NULL, is_delivered = true WHERE id = $1',
+    [noticeId],
+  );
