@@ -1,8 +1,15 @@
+import { jest } from '@jest/globals';
+import { countries } from 'countries-list';
 import fc from 'fast-check';
 import OpeningHours from 'opening_hours';
 import { DAY_MS, MINUTE_MS } from '../../common/dates.js';
-import { getCityMinute, getOpeningStatus } from '../../common/schedule.js';
+import {
+  getCityMinute,
+  getDayIntervals,
+  getOpeningStatus,
+} from '../../common/schedule.js';
 import { compileHours } from '../../server/features/guides/compileHours.js';
+import { HOLIDAY_COUNTRY_CODES } from '../../server/features/guides/holidayCountries.js';
 import { getUtcOffsetMinutes, listUtcOffsets } from '../../server/time.js';
 
 const BUILD_TIME = new Date('2027-01-15T00:00:00Z');
@@ -48,6 +55,17 @@ test.each([
   });
 });
 
+test.each([
+  ['Su 20:00-24:00; Mo 00:00-10:00', [[1200, 1440]], [[0, 600]]],
+  ['Su 20:00-06:00', [[1200, 1800]], []],
+])('%s lists %j on Sunday and %j on Monday', (hours, ...expectedIntervals) => {
+  const schedule = compileHours(hours, { countryCode: 'IT', now: BUILD_TIME });
+  const sunday = Date.parse('2027-06-06') / DAY_MS;
+  expect(
+    [sunday, sunday + 1].map(day => getDayIntervals(schedule, day)),
+  ).toEqual(expectedIntervals);
+});
+
 test('24/7 has no closing time', () => {
   expect(getStatus('24/7', '2027-06-06T03:00')).toEqual({
     isOpen: true,
@@ -86,6 +104,37 @@ test.each([
     });
   },
 );
+
+describe('holiday calendars', () => {
+  let errorSpy;
+  beforeEach(() => {
+    errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+  afterEach(() => errorSpy.mockRestore());
+
+  const canParseHolidays = countryCode => {
+    const address = { country_code: countryCode.toLowerCase(), state: '' };
+    try {
+      return Boolean(new OpeningHours('PH off', { address }));
+    } catch {
+      return false;
+    }
+  };
+
+  test('the listed countries are those that the parser supports', () => {
+    expect(HOLIDAY_COUNTRY_CODES).toEqual(
+      new Set(Object.keys(countries).filter(canParseHolidays)),
+    );
+  });
+
+  test('a country without one prints no error', () => {
+    compileHours('Mo-Fr 09:00-18:00; PH off', {
+      countryCode: 'KE',
+      now: BUILD_TIME,
+    });
+    expect(errorSpy).not.toHaveBeenCalled();
+  });
+});
 
 test('a schedule agrees with the parser at any minute of the covered year', () => {
   const time = fc

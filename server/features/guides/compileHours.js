@@ -6,11 +6,13 @@ import {
   getDayNumber,
   SEQUENCE_RADIX,
 } from '../../../common/schedule.js';
+import { HOLIDAY_COUNTRY_CODES } from './holidayCountries.js';
 
 // opening_hours evaluates in the process time zone, whose daylight saving gaps would shift intervals.
 process.env.TZ = 'UTC';
 
 const COVERED_DAY_COUNT = 370;
+const MAX_OVERNIGHT_END_MINUTE = DAY_MINUTES + 6 * 60;
 const MAX_CACHE_SIZE = 20_000;
 // Without a position the library substitutes fixed times for these.
 const SOLAR_TIME = /sunrise|sunset|dawn|dusk/i;
@@ -18,24 +20,11 @@ const SOLAR_TIME = /sunrise|sunset|dawn|dusk/i;
 const EXPLICIT_TIME = /\d\s*(:|\.|h|am|pm|-|–)\s*\d|\d\s*[ap]m|24\s*\/\s*7/i;
 
 const schedulesByKey = new LRUCache({ max: MAX_CACHE_SIZE });
-const holidaySupportByCountry = new Map();
 
 const parseHours = (hours, countryCode) =>
   new OpeningHours(hours, {
     address: { country_code: countryCode.toLowerCase(), state: '' },
   });
-
-const hasHolidayCalendar = countryCode => {
-  if (!holidaySupportByCountry.has(countryCode)) {
-    try {
-      parseHours('PH off', countryCode);
-      holidaySupportByCountry.set(countryCode, true);
-    } catch {
-      holidaySupportByCountry.set(countryCode, false);
-    }
-  }
-  return holidaySupportByCountry.get(countryCode);
-};
 
 /** Removes `selector` (PH or SH) from weekday lists, and the rules that apply to it alone. */
 const removeHolidaySelector = (hours, selector) =>
@@ -63,11 +52,14 @@ const groupIntervalsByDay = (intervals, { firstDay, dayCount }) => {
     const endMinute = toWallClockMinute(to);
     while (startMinute < endMinute) {
       const midnight = getDayNumber(startMinute) * DAY_MINUTES;
-      // An interval of a day or longer is split at midnight; a shorter one stays with its first day.
-      const partEndMinute =
-        endMinute - startMinute >= DAY_MINUTES
-          ? midnight + DAY_MINUTES
-          : endMinute;
+      // A night that ends by 06:00 stays with its first day. A longer interval is split at midnight,
+      // so that a day with daytime hours is never listed as closed.
+      const belongsToOneDay =
+        endMinute - startMinute < DAY_MINUTES &&
+        endMinute - midnight <= MAX_OVERNIGHT_END_MINUTE;
+      const partEndMinute = belongsToOneDay
+        ? endMinute
+        : midnight + DAY_MINUTES;
       days[getDayNumber(startMinute) - firstDay]?.push([
         startMinute - midnight,
         partEndMinute - midnight,
@@ -81,7 +73,7 @@ const groupIntervalsByDay = (intervals, { firstDay, dayCount }) => {
 const evaluateHours = (hours, { countryCode, firstDay }) => {
   const withoutSchoolHolidays = removeHolidaySelector(hours, 'SH');
   const supportedHours =
-    !hours.includes('PH') || hasHolidayCalendar(countryCode)
+    !hours.includes('PH') || HOLIDAY_COUNTRY_CODES.has(countryCode)
       ? withoutSchoolHolidays
       : removeHolidaySelector(withoutSchoolHolidays, 'PH');
   const parsedHours = parseHours(supportedHours, countryCode);
