@@ -22,7 +22,7 @@ const AXIS_MIDPOINT = 50;
 const MAX_SHARED_TRAIT_COUNT = 2;
 
 // Budget affects the match score but not the type, so that the type on her card says nothing about money.
-export const PERSONALITY_TYPES = {
+const PERSONALITY_TYPES = {
   slowWanderer: { pace: 'low', social: 'low', planning: 'low' },
   cafeStoryteller: { pace: 'low', social: 'high', planning: 'low' },
   quietCurator: { pace: 'low', social: 'low', planning: 'high' },

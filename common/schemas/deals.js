@@ -14,7 +14,7 @@ const HTTPS_URL_PATTERN =
 /** `url` must have passed `dealSchema`. */
 export const getUrlHost = url => url.match(HTTPS_URL_PATTERN)[1].toLowerCase();
 
-const createOptionalLine = maxLength =>
+const createNullableLine = maxLength =>
   fields
     .line(maxLength)
     .transform(value => (value === '' ? null : value))
@@ -30,12 +30,12 @@ export const dealSchema = dealActivationSchema.shape({
   title: fields.line(MAX_DEAL_TITLE_LENGTH).required(),
   provider: fields.line(MAX_PROVIDER_LENGTH).required(),
   discountText: fields.line(MAX_DISCOUNT_LENGTH).required(),
-  code: createOptionalLine(MAX_CODE_LENGTH).test(
+  code: createNullableLine(MAX_CODE_LENGTH).test(
     'codeOrUrl',
     { code: 'dealCodeOrUrl' },
     (code, { parent }) => Boolean(code || parent.url),
   ),
-  url: createOptionalLine(MAX_URL_LENGTH).matches(HTTPS_URL_PATTERN, {
+  url: createNullableLine(MAX_URL_LENGTH).matches(HTTPS_URL_PATTERN, {
     message: { code: 'dealUrl' },
   }),
   validUntil: fields

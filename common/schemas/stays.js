@@ -1,7 +1,7 @@
 import { fields, yup } from './fields.js';
 
 export const PROPERTY_TYPES = ['room', 'apartment', 'house'];
-export const CONTACT_PREFERENCES = ['email', 'push'];
+const CONTACT_PREFERENCES = ['email', 'push'];
 export const MAX_STAY_INTEREST_COUNT = 20;
 
 export const stayInterestSchema = yup.object({

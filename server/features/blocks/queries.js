@@ -1,5 +1,5 @@
 import { queryRow } from '../../db/rows.js';
-import { queryTimePage } from '../members/timePage.js';
+import { queryTimePage } from '../../db/timePage.js';
 
 /** A connection is enough, so that a member who blocks first cannot prevent being blocked in return. */
 export const canBlockMember = async (db, { blockerId, blockedId }) => {

@@ -1,6 +1,6 @@
 import { NotFoundError } from '../../http/errors.js';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { announceConnectionChange } from '../connections/blockConnection.js';
+import { announceConnectionChange } from '../connections/announcements.js';
 import { assertOtherMember, lockMemberPair } from '../members/visibility.js';
 import { applyBlock } from './applyBlock.js';
 import { canBlockMember, deleteBlock, getBlockPage } from './queries.js';
@@ -21,7 +21,7 @@ const blockMember = async ({ user, params: { memberId } }, context) => {
       throw new NotFoundError('Member');
     return applyBlock(transaction, block);
   });
-  if (connection) await announceConnectionChange(context, connection);
+  if (connection) announceConnectionChange(context, connection);
 };
 
 const unblockMember = async ({ user, params }, { db }) => {

@@ -18,7 +18,6 @@ export const announceGateChange = (context, connection) =>
 
 /** Call it after the commit. Events carry the id only, and each phone then loads its own view. */
 export const announceConnectionChange = (context, connection) => {
-  if (!connection) return;
   if (connection.state === 'blocked') context.realtime.closeRoom(connection.id);
   emitToMembers(context, connection, SOCKET_EVENTS.connectionsChanged);
   if (connection.gateClosedAt) announceGateChange(context, connection);

@@ -6,8 +6,6 @@ import {
 } from './queries.js';
 import { applyBlock } from './stateMachine.js';
 
-export { announceConnectionChange } from './announcements.js';
-
 /**
  * Moves the pair's connection to blocked, and returns its row or null. `memberIds` starts with the
  * blocker, whose list drops the connection.

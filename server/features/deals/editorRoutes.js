@@ -5,33 +5,20 @@ import {
 } from '../../../common/schemas/deals.js';
 import { fields } from '../../../common/schemas/fields.js';
 import { InputError, NotFoundError } from '../../http/errors.js';
-import {
-  buildPage,
-  decodeCursor,
-  pageQuerySchema,
-  timeCursorSchema,
-} from '../../http/pagination.js';
+import { pageQuerySchema } from '../../http/pagination.js';
 import { requireCity } from '../cities/queries.js';
 import { isExpired } from './expiry.js';
 import {
   deleteDeal,
   findEditorDeal,
-  listEditorDeals,
+  getEditorDealPage,
   updateDealActivation,
   upsertDeal,
 } from './queries.js';
 import { serializeEditorDeal } from './serializers.js';
 
-const readDeals = async ({ query }, { db }) => {
-  const rows = await listEditorDeals(db, {
-    searchText: query.q,
-    cursor: decodeCursor(query.cursor, timeCursorSchema),
-  });
-  return buildPage(rows, {
-    serializeRow: serializeEditorDeal,
-    getSortKeys: row => ({ time: row.createdAt, id: row.id }),
-  });
-};
+const readDeals = ({ query }, { db }) =>
+  getEditorDealPage(db, { searchText: query.q, cursor: query.cursor });
 
 const saveDeal = ({ params: { dealId }, body }, { db, clock }) =>
   db.runTransaction(async transaction => {

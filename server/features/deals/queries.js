@@ -1,7 +1,8 @@
-import { PAGE_SIZE } from '../../../common/limits.js';
 import { queryRow, queryRows } from '../../db/rows.js';
+import { queryTimePage } from '../../db/timePage.js';
 import { selectCityJson } from '../cities/queries.js';
 import { getEarliestLocalDate, isExpired } from './expiry.js';
+import { serializeEditorDeal } from './serializers.js';
 
 /** Selects neither the code nor the link. */
 export const listLiveDeals = async (db, { now }) => {
@@ -70,15 +71,14 @@ export const findEditorDeal = (db, { dealId }) =>
   queryRow(db, `${EDITOR_DEALS_SQL} WHERE deals.id = $1`, [dealId]);
 
 /** Newest first. `searchText` matches the title, provider, code or city name. */
-export const listEditorDeals = (db, { searchText, cursor }) =>
-  queryRows(
-    db,
-    `${EDITOR_DEALS_SQL}
-     WHERE ($1 = '' OR strpos(lower(concat_ws(' ', title, provider, code, name)), lower($1)) > 0)
-       AND ($2::timestamptz IS NULL OR (deals.created_at, deals.id) < ($2, $3))
-     ORDER BY deals.created_at DESC, deals.id DESC LIMIT $4`,
-    [searchText, cursor?.time, cursor?.id, PAGE_SIZE + 1],
-  );
+export const getEditorDealPage = (db, { searchText, cursor }) =>
+  queryTimePage(db, {
+    sql: `${EDITOR_DEALS_SQL}
+      WHERE $1 = '' OR strpos(lower(concat_ws(' ', title, provider, code, name)), lower($1)) > 0`,
+    values: [searchText],
+    cursor,
+    serializeRow: serializeEditorDeal,
+  });
 
 export const upsertDeal = (db, deal) =>
   db.query(

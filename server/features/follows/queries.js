@@ -1,6 +1,6 @@
 import { queryRow } from '../../db/rows.js';
+import { queryTimePage } from '../../db/timePage.js';
 import { serializeMember } from '../members/serializers.js';
-import { queryTimePage } from '../members/timePage.js';
 import { buildMemberJson } from '../members/visibility.js';
 
 const LIST_COLUMNS = {

@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '../../../common/limits.js';
 import { queryRow, queryRows } from '../../db/rows.js';
-import { queryTimePage } from '../members/timePage.js';
+import { queryTimePage } from '../../db/timePage.js';
 import { buildMemberJson } from '../members/visibility.js';
 import { serializeAction, serializeSuspension } from './serializers.js';
 

@@ -7,7 +7,7 @@ import { toRadians } from '../../../common/geo.js';
 const QUERY_RADIUS_DEGREES = 0.09;
 
 // Each rule is [category, OpenStreetMap key, values]. The first matching rule applies.
-export const TAG_RULES = [
+const TAG_RULES = [
   ['dessert', 'amenity', ['ice_cream']],
   ['cafe', 'amenity', ['cafe']],
   ['restaurant', 'amenity', ['restaurant']],

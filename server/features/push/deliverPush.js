@@ -13,7 +13,7 @@ const BODY_BUILDERS = {
 };
 
 /** `id` is stable across retries, so a gateway can discard duplicates. `subjectId` is what a tap opens. */
-export const buildPushPayload = ({ id, type, subjectId, actorName }) => ({
+const buildPushPayload = ({ id, type, subjectId, actorName }) => ({
   id,
   type,
   subjectId,

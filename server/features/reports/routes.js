@@ -6,7 +6,7 @@ import { InputError, NotFoundError } from '../../http/errors.js';
 import { consumeDailyLimit } from '../../limits/dailyLimits.js';
 import { withActiveAccount } from '../account/locks.js';
 import { applyBlock } from '../blocks/applyBlock.js';
-import { announceConnectionChange } from '../connections/blockConnection.js';
+import { announceConnectionChange } from '../connections/announcements.js';
 import { assertOtherMember, lockMemberPair } from '../members/visibility.js';
 import {
   insertReport,
@@ -64,8 +64,7 @@ const fileReport = async ({ user, body }, context) => {
       });
     },
   );
-  if (blockedConnection)
-    await announceConnectionChange(context, blockedConnection);
+  if (blockedConnection) announceConnectionChange(context, blockedConnection);
 };
 
 export const routes = [

@@ -1,10 +1,10 @@
-import { PAGE_SIZE } from '../../../common/limits.js';
-import { queryRows } from '../../db/rows.js';
+import { PAGE_SIZE } from '../../common/limits.js';
 import {
   buildPage,
   decodeCursor,
   timeCursorSchema,
-} from '../../http/pagination.js';
+} from '../http/pagination.js';
+import { queryRows } from './rows.js';
 
 /** Returns one page of the rows of `sql`, newest first. `sql` must select `id` and `created_at`. */
 export const queryTimePage = async (
