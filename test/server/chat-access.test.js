@@ -6,6 +6,7 @@ import {
   sendMessage,
 } from '../support/chat.js';
 import { uploadImage } from '../support/images.js';
+import { suspendMember } from '../support/members.js';
 import { connectSocket } from '../support/sockets.js';
 import { setUpServer } from './support/setUpServer.js';
 
@@ -21,9 +22,7 @@ const buildPayload = connectionId => ({
   sequenceNo: 1,
 });
 
-// These change the database only, as if the broadcast that closes her sockets had been lost.
-const suspendMember = ({ id }) =>
-  server.db.query("UPDATE users SET status = 'suspended' WHERE id = $1", [id]);
+// Changes the database only, as if the broadcast that closes her sockets had been lost.
 const revokeSessions = ({ id }) =>
   server.db.query('DELETE FROM sessions WHERE user_id = $1', [id]);
 
@@ -58,10 +57,10 @@ describe.each(CLIENT_EVENTS)('%s', event => {
       ({ ana }) => revokeSessions(ana),
       'unauthorized',
     ],
-    ['she is suspended', ({ ana }) => suspendMember(ana), 'suspended'],
+    ['she is suspended', ({ ana }) => suspendMember(server, ana), 'suspended'],
     [
       'the other member is suspended',
-      ({ bea }) => suspendMember(bea),
+      ({ bea }) => suspendMember(server, bea),
       'notFound',
     ],
   ])(

@@ -6,36 +6,18 @@ import {
   openChat,
   sendMessage,
 } from '../support/chat.js';
+import { listPushes } from '../support/connections.js';
+import { suspendMember } from '../support/members.js';
 import { connectSocket } from '../support/sockets.js';
-import { waitForJobs } from '../support/waitUntil.js';
 import { setUpServer } from './support/setUpServer.js';
+import { withPostponedJobs } from './support/withPostponedJobs.js';
 
 const server = setUpServer();
-
-const listPushes = async member => {
-  await waitForJobs(server.db);
-  return server.pushGateway.sentPushes
-    .filter(({ userId }) => userId === member.id)
-    .map(({ payload }) => payload);
-};
 
 const sendMessages = (socket, connectionId, count) =>
   Promise.all(
     Array.from({ length: count }, () => sendMessage(socket, connectionId)),
   );
-
-/** Runs `callback` while a trigger postpones new jobs, then makes them due. */
-const withPostponedJobs = async callback => {
-  await server.db.query(`
-    CREATE FUNCTION postpone_job() RETURNS trigger LANGUAGE plpgsql AS
-      $$ BEGIN NEW.start_after := 'infinity'; RETURN NEW; END $$;
-    CREATE TRIGGER postpone BEFORE INSERT ON pgboss.job FOR EACH ROW EXECUTE FUNCTION postpone_job()`);
-  await callback();
-  await server.db.query('DROP FUNCTION postpone_job CASCADE');
-  await server.db.query(
-    "UPDATE pgboss.job SET start_after = now() WHERE start_after = 'infinity'",
-  );
-};
 
 describe('pushes', () => {
   test('names the sender and not the text', async () => {
@@ -43,7 +25,7 @@ describe('pushes', () => {
     const { message } = await sendMessage(anaSocket, connectionId, {
       body: 'I am at Hotel Aurora',
     });
-    expect(await listPushes(bea)).toEqual([
+    expect(await listPushes(server, bea)).toEqual([
       {
         id: message.id,
         type: 'message',
@@ -72,21 +54,15 @@ describe('pushes', () => {
       'she blocks the sender',
       ({ ana, bea }) => bea.put(`/v1/blocks/${ana.id}`),
     ],
-    [
-      'the sender is suspended',
-      ({ ana }) =>
-        server.db.query("UPDATE users SET status = 'suspended' WHERE id = $1", [
-          ana.id,
-        ]),
-    ],
+    ['the sender is suspended', ({ ana }) => suspendMember(server, ana)],
     ['the sender deletes her account', ({ ana }) => ana.delete('/v1/me')],
   ])('is dropped if %s before it runs', async (_description, applyChange) => {
     const chat = await openChat(server);
-    await withPostponedJobs(async () => {
+    await withPostponedJobs(server, async () => {
       await sendMessage(chat.anaSocket, chat.connectionId);
       await applyChange(chat);
     });
-    expect(await listPushes(chat.bea)).toEqual([]);
+    expect(await listPushes(server, chat.bea)).toEqual([]);
   });
 });
 
@@ -110,7 +86,7 @@ describe('the same message five times, with the replies dropped', () => {
 
   test('is one push', async () => {
     const { bea } = await sendFiveTimes();
-    expect(await listPushes(bea)).toHaveLength(1);
+    expect(await listPushes(server, bea)).toHaveLength(1);
   });
 
   test('is one unit of the rate limit', async () => {
@@ -181,7 +157,7 @@ describe('Ana blocks Bea while Bea’s socket is open and her queue is full', ()
   });
 
   test('Ana gets no push', async () => {
-    expect(await listPushes(chat.ana)).toEqual([]);
+    expect(await listPushes(server, chat.ana)).toEqual([]);
   });
 
   test('Ana gets no badge', async () => {

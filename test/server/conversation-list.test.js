@@ -12,6 +12,7 @@ import {
 } from '../support/connections.js';
 import { createSwapPair } from '../support/matching.js';
 import { setUpServer } from './support/setUpServer.js';
+import { withPostponedJobs } from './support/withPostponedJobs.js';
 
 const server = setUpServer();
 
@@ -210,16 +211,6 @@ describe('events', () => {
 });
 
 describe('a queued request push', () => {
-  /** Runs `callback`, and only then hands the jobs that it queued to the workers. */
-  const withPostponedJobs = async callback => {
-    const { jobQueue } = server.context;
-    const { enqueue } = jobQueue;
-    const jobs = [];
-    jobQueue.enqueue = (_transaction, name, data) => jobs.push({ name, data });
-    await callback().finally(() => Object.assign(jobQueue, { enqueue }));
-    for (const { name, data } of jobs) await enqueue(server.db, name, data);
-  };
-
   test.each([
     ['is still visible', 1, async () => {}],
     [
@@ -232,7 +223,7 @@ describe('a queued request push', () => {
     'whose author %s is delivered %i times',
     async (_name, expectedCount, changeAuthor) => {
       const [author, recipient] = await createSwapPair(server);
-      await withPostponedJobs(async () => {
+      await withPostponedJobs(server, async () => {
         await requestSwap(author, recipient);
         await changeAuthor(author, recipient);
       });

@@ -7,6 +7,7 @@ import {
   followMember,
   getProfile,
   listAllIds,
+  suspendMember,
 } from '../support/members.js';
 import { setUpServer } from './support/setUpServer.js';
 
@@ -62,9 +63,7 @@ test('a suspended member leaves the following list and its count', async () => {
   const [ana, bea, cleo] = await createMembers(server, 3);
   await followMember(ana, bea);
   await followMember(ana, cleo);
-  await server.db.query("UPDATE users SET status = 'suspended' WHERE id = $1", [
-    bea.id,
-  ]);
+  await suspendMember(server, bea);
   expect(await listAllIds(ana, `/v1/members/${ana.id}/following`)).toEqual([
     cleo.id,
   ]);

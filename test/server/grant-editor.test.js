@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { suspendMember } from '../support/members.js';
 import { setUpServer } from './support/setUpServer.js';
 
 const server = setUpServer();
@@ -33,9 +34,7 @@ test('fails for an address without an account', async () => {
 
 test('fails for a suspended account', async () => {
   const ana = await server.createMember();
-  await server.db.query("UPDATE users SET status = 'suspended' WHERE id = $1", [
-    ana.id,
-  ]);
+  await suspendMember(server, ana);
   expect(await runGrantEditor([ana.email])).toMatchObject({
     exitCode: 1,
     stderr: expect.stringContaining('is suspended'),

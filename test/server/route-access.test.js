@@ -1,5 +1,6 @@
 import { routes } from '../../server/features/index.js';
 import { addTrip } from '../support/matching.js';
+import { suspendMember } from '../support/members.js';
 import {
   createRouteScenario,
   SESSION_ENDING_ROUTES,
@@ -56,10 +57,6 @@ const insertBlock = (blocker, blocked) =>
     'INSERT INTO blocks (blocker_id, blocked_id) VALUES ($1, $2)',
     [blocker.id, blocked.id],
   );
-const suspendMember = member =>
-  server.db.query("UPDATE users SET status = 'suspended' WHERE id = $1", [
-    member.id,
-  ]);
 const removeProfile = member =>
   server.db.query('DELETE FROM profiles WHERE user_id = $1', [member.id]);
 const deleteAccount = member => member.delete('/v1/me');
@@ -72,7 +69,12 @@ test.each([
     member => member.post('/v1/sign-out'),
   ],
   ['deleted', 401, ['account', 'member', 'editor'], deleteAccount],
-  ['suspended', 403, ['member', 'editor'], suspendMember],
+  [
+    'suspended',
+    403,
+    ['member', 'editor'],
+    member => suspendMember(server, member),
+  ],
   ['not onboarded', 403, ['member', 'editor'], removeProfile],
   [
     'not an editor',
@@ -157,7 +159,7 @@ describe('a visible member', () => {
 describe.each([
   ['blocked by the caller', ({ caller, other }) => insertBlock(caller, other)],
   ['blocking the caller', ({ caller, other }) => insertBlock(other, caller)],
-  ['suspended', ({ other }) => suspendMember(other)],
+  ['suspended', ({ other }) => suspendMember(server, other)],
   ['deleted', ({ other }) => deleteAccount(other)],
   ['not onboarded', ({ other }) => removeProfile(other)],
 ])('a member who is %s', (description, hideMember) => {

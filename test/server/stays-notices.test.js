@@ -6,6 +6,8 @@ import {
   NOTICE_RETRY_DELAY_MINUTES,
 } from '../../server/features/stays/deliverNotices.js';
 import { createLogger } from '../../server/logger.js';
+import { listPushes } from '../support/connections.js';
+import { suspendMember } from '../support/members.js';
 import {
   announceStays,
   createOwner,
@@ -36,11 +38,6 @@ describe('with a push gateway', () => {
     server.db.query('DELETE FROM stay_notices; DELETE FROM stay_interests'),
   );
 
-  const listPushes = owner =>
-    server.pushGateway.sentPushes
-      .filter(push => push.userId === owner.id)
-      .map(push => push.payload);
-
   const announceAndDeliver = async () => {
     await announceStays(server);
     await waitForJobs(server.db);
@@ -63,24 +60,19 @@ describe('with a push gateway', () => {
     return owner;
   };
 
-  const suspendMember = ({ id }) =>
-    server.db.query("UPDATE users SET status = 'suspended' WHERE id = $1", [
-      id,
-    ]);
-
   test('an owner who chose email gets only a mail, which names the city', async () => {
     const owner = await createOwner(server, { contactPreference: 'email' });
     await announceAndDeliver();
     expect(listMails(owner)).toMatchObject([
       { text: expect.stringContaining('Lisbon') },
     ]);
-    expect(listPushes(owner)).toEqual([]);
+    expect(await listPushes(server, owner)).toEqual([]);
   });
 
   test('an owner who chose push gets only a push', async () => {
     const owner = await createOwner(server, { contactPreference: 'push' });
     await announceAndDeliver();
-    expect(listPushes(owner)).toMatchObject([{ type: 'stays' }]);
+    expect(await listPushes(server, owner)).toMatchObject([{ type: 'stays' }]);
     expect(listMails(owner)).toEqual([]);
   });
 
@@ -90,7 +82,9 @@ describe('with a push gateway', () => {
     const cityPattern = new RegExp(
       `Lisbon|${await server.findCityId('Lisbon')}`,
     );
-    expect(JSON.stringify(listPushes(owner)[0])).not.toMatch(cityPattern);
+    expect(JSON.stringify((await listPushes(server, owner))[0])).not.toMatch(
+      cityPattern,
+    );
   });
 
   test('an owner of two properties in the city is notified once', async () => {
@@ -133,7 +127,7 @@ describe('with a push gateway', () => {
 
   test('a suspended owner is not notified', async () => {
     const owner = await createOwner(server);
-    await suspendMember(owner);
+    await suspendMember(server, owner);
     await announceAndDeliver();
     expect(listMails(owner)).toEqual([]);
   });
@@ -182,7 +176,7 @@ describe('with a push gateway', () => {
 
   test('a suspension stops a pending notice', async () => {
     const owner = await createOwnerWithFailedMail();
-    await suspendMember(owner);
+    await suspendMember(server, owner);
     await retryAfter(DAY_MS);
     expect(listMails(owner)).toHaveLength(1);
   });

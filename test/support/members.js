@@ -4,6 +4,10 @@ export const followMember = (follower, followee) =>
 export const blockMember = (blocker, blocked) =>
   blocker.put(`/v1/blocks/${blocked.id}`);
 
+/** Changes the database only: no socket is closed and no event is sent. */
+export const suspendMember = (server, { id }) =>
+  server.db.query("UPDATE users SET status = 'suspended' WHERE id = $1", [id]);
+
 export const getProfile = async (viewer, member) =>
   (await viewer.get(`/v1/members/${member.id}`)).body;
 
