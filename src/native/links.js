@@ -17,8 +17,12 @@ const buildMapUrl = ({ name, lat, lon }) => {
     : `geo:${lat},${lon}?q=${lat},${lon}(${label})`;
 };
 
+// A short code can start with "#", which would otherwise begin the URL's fragment.
+const buildPhoneUrl = number =>
+  `tel:${number.replace(/[^\d+*#]/g, '').replaceAll('#', '%23')}`;
+
 export const links = {
-  callNumber: number => openLink(`tel:${number.replace(/[^\d+]/g, '')}`),
+  callNumber: number => openLink(buildPhoneUrl(number)),
   openDirections: place => openLink(buildMapUrl(place)),
   openSettings: () => Linking.openSettings().catch(rejectLink),
   // URLs come from editors and imported data, and other schemes can trigger actions in other apps.

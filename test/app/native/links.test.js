@@ -39,3 +39,11 @@ test('refuses a URL of another scheme', async () => {
   await expect(links.openUrl('sms:123')).rejects.toThrow('not http or https');
   expect(Linking.openURL).not.toHaveBeenCalled();
 });
+
+test.each([
+  ['#8891', 'tel:%238891'],
+  ['*123', 'tel:*123'],
+])('keeps the symbol of the short code %s', async (number, expectedUrl) => {
+  await links.callNumber(number);
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+});
