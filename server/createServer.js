@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { createDatabase } from './db/database.js';
 import { prepareDatabase } from './db/prepareDatabase.js';
+import { acquireLock } from './db/rows.js';
 import { socketHandlers } from './features/chat/socketHandlers.js';
 import { createGuideCache } from './features/guides/guideCache.js';
 import { jobs, routes } from './features/index.js';
@@ -43,7 +44,11 @@ export const createServer = async ({
     jobQueue: createJobQueue({ db: jobDb, logger }),
     realtime: createRealtime({ db, settings, logger }),
   };
-  await context.jobQueue.start(jobs, { ...context, db: jobDb });
+  // pg-boss deadlocks when two processes create their queues at once.
+  await db.runTransaction(async transaction => {
+    await acquireLock(transaction, 'jobQueueStart');
+    await context.jobQueue.start(jobs, { ...context, db: jobDb });
+  });
   const app = createApp(routes, context);
 
   return {
