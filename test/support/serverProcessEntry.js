@@ -6,13 +6,19 @@ import { createLogger } from '../../server/logger.js';
 import { closeOnSignal } from '../../server/shutdown.js';
 import { systemClock } from '../../server/time.js';
 
+const MEMORY_SAMPLE_INTERVAL_MS = 100;
+
 const sendReport = promisify(process.send.bind(process));
 
 // A test run that is interrupted must not leave this process behind.
 process.on('disconnect', () => process.exit(1));
-process.on('message', () =>
-  sendReport({ peakMemoryBytes: process.resourceUsage().maxRSS * 1024 }),
-);
+
+// Sampled, because on Linux maxRSS includes the parent's memory at the fork.
+let peakMemoryBytes = process.memoryUsage.rss();
+setInterval(() => {
+  peakMemoryBytes = Math.max(peakMemoryBytes, process.memoryUsage.rss());
+}, MEMORY_SAMPLE_INTERVAL_MS).unref();
+process.on('message', () => sendReport({ peakMemoryBytes }));
 
 const server = await startDevServer({
   port: Number(process.env.PORT),
