@@ -1,4 +1,5 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../constants/theme';
 
 /** Decorative: the control or text beside it carries the label. `color` is a color token. */
@@ -10,7 +11,9 @@ export const Icon = ({ name, size = 20, color = 'primary', style }) => {
       name={name}
       size={size}
       color={colors[color]}
-      style={style}
+      style={[styles.icon, style]}
     />
   );
 };
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

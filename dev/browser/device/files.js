@@ -6,7 +6,7 @@ export const readDataUri = blob =>
     reader.readAsDataURL(blob);
   });
 
-export const readPhotoBlob = async photo => (await fetch(photo.uri)).blob();
+const readPhotoBlob = async photo => (await fetch(photo.uri)).blob();
 
 // A browser photo is a data URI, which is stored with the record that holds it and needs no file.
 export const files = {

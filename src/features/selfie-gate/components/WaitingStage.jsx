@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SELFIE_RETENTION_DAYS } from '../../../../common/schemas/connections';
+import {
+  MAX_GATE_IDLE_DAYS,
+  SELFIE_RETENTION_DAYS,
+} from '../../../../common/schemas/connections';
 import { MemberPhoto } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -68,7 +71,10 @@ export const WaitingStage = ({ connection }) => {
       <Notice
         tone="success"
         icon="shield-checkmark-outline"
-        message={t('gate.retention', { days: SELFIE_RETENTION_DAYS })}
+        message={t('gate.retention', {
+          days: SELFIE_RETENTION_DAYS,
+          idleDays: MAX_GATE_IDLE_DAYS,
+        })}
       />
     </GateLayout>
   );
