@@ -3,6 +3,7 @@ import { createOpenReport, decideReport } from '../support/reports.js';
 import { readStorage } from './support/conversations.js';
 import { failReads } from './support/failReads.js';
 import { expect, test } from './support/fixtures.js';
+import { closeGuide, openGuide } from './support/guides.js';
 
 const openSettings = async phone => {
   await phone.openTab('Profile');
@@ -97,6 +98,19 @@ test('Deleting her account erases it from the phone', async ({
   await deleteAccount(phone);
   await expect(phone.getText(/Your account is deleted/)).toBeVisible();
   await expect.poll(() => readStorage(phone)).not.toContain(member.id);
+});
+
+test('Deleting her account erases her stored guides', async ({
+  openPhone,
+  server,
+}) => {
+  const { phone } = await openGuide({ openPhone, server }, 'Rome');
+  await closeGuide(phone, 'Rome');
+  await openSettings(phone);
+  await deleteAccount(phone);
+  await phone.getButton('Sign in with email').waitFor();
+
+  expect(await readStorage(phone)).not.toContain('Trastevere');
 });
 
 test('A deletion on a revoked session is not reported as done', async ({

@@ -2,6 +2,7 @@ import { eraseOutbox } from '../../../services/outbox';
 import { getServices } from '../../../services/runtime';
 import { ServiceError } from '../../../services/ServiceError';
 import { getAccountId } from '../../../services/session';
+import { useGuide } from '../../guides/store/useGuide';
 import { endSession } from '../../sign-in/store/sessionActions';
 
 /** Deletes the account on the server, then everything of hers on this phone. */
@@ -18,5 +19,12 @@ export const deleteAccount = async () => {
       message: 'Session ended before the account deletion was confirmed',
     });
   }
+  // The stored guides reveal where she travels.
+  await useGuide.restoreAll();
+  await Promise.all(
+    Object.keys(useGuide.useEntries.getState()).map(cityId =>
+      useGuide.remove(cityId),
+    ),
+  );
   await Promise.all([endSession(), eraseOutbox(accountId)]);
 };
