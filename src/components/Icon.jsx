@@ -1,9 +1,10 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColors } from '../constants/theme';
 
 /** Decorative: the control or text beside it carries the label. `color` is a color token. */
-export const Icon = ({ name, size = 20, color = 'primary', style }) => {
+export const Icon = memo(({ name, size = 20, color = 'primary', style }) => {
   const colors = useColors();
   return (
     <Ionicons
@@ -14,6 +15,6 @@ export const Icon = ({ name, size = 20, color = 'primary', style }) => {
       style={[styles.icon, style]}
     />
   );
-};
+});
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

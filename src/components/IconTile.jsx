@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../constants/theme';
 import { Icon } from './Icon';
 
 /** An icon on a tinted rounded square. `tone` is a color token that has a `<tone>Tint` token. */
-export const IconTile = ({ icon, tone = 'primary', size = 44 }) => {
+export const IconTile = memo(({ icon, tone = 'primary', size = 44 }) => {
   const colors = useColors();
   return (
     <View
@@ -20,7 +21,7 @@ export const IconTile = ({ icon, tone = 'primary', size = 44 }) => {
       <Icon name={icon} color={tone} size={Math.round(size * 0.46)} />
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

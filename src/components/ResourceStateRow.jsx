@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/ListRow';
-import { Spinner } from '../../../components/ResourceState';
-import { useAction } from '../../../components/useAction';
-import { formatError } from '../../../i18n/formatText';
+import { formatError } from '../i18n/formatText';
+import { ListRow } from './ListRow';
+import { Spinner } from './ResourceState';
+import { useAction } from './useAction';
 
 /** The loading or failed state of a `resource` that fills only part of a screen. A tap retries. */
 export const ResourceStateRow = ({ resource: { error, refresh } }) => {

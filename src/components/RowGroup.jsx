@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Column } from '../../../components/Layout';
-import { SectionTitle } from '../../../components/SectionTitle';
-import { SPACE } from '../../../constants/theme';
+import { Card } from './Card';
+import { Column } from './Layout';
+import { SectionTitle } from './SectionTitle';
+import { SPACE } from '../constants/theme';
 
 /** List rows in one card. `notice` lies between the title and the card. */
 export const RowGroup = ({ title, notice, children }) => (

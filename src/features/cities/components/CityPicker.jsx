@@ -4,12 +4,12 @@ import { MIN_CITY_QUERY_LENGTH } from '../../../../common/limits';
 import { foldText } from '../../../../common/text';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
+import { ResourceStateRow } from '../../../components/ResourceStateRow';
 import { SearchInput } from '../../../components/SearchInput';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
 import { joinDetails } from '../../../i18n/formatText';
-import { ResourceStateRow } from '../../profile/components/ResourceStateRow';
 import { useCitySearch } from '../store/useCitySearch';
 
 const CityResults = ({ query, onSelect }) => {

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MINUTE_MS } from '../../../../common/dates';
+import { ResourceStateRow } from '../../../components/ResourceStateRow';
 import { formatClock } from '../../guides/formatPlace';
-import { ResourceStateRow } from '../../profile/components/ResourceStateRow';
 import { useCountries } from '../store/useEditorCities';
 import { SelectField } from './SelectField';
 

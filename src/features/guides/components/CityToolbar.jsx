@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CoverHeader } from '../../../components/CoverHeader';
 
-/** `mapSelection` is the `{ section, category }` that the map opens with. */
-export const CityToolbar = ({ city, isCollapsed, mapSelection }) => {
+export const CityToolbar = memo(({ city, section, category, isCollapsed }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openScreen = (name, params) =>
@@ -13,6 +13,7 @@ export const CityToolbar = ({ city, isCollapsed, mapSelection }) => {
     label: t('essentials.title'),
     onPress: () => openScreen('Essentials'),
   };
+  const mapSelection = section === 'neighborhood' ? {} : { section, category };
   return (
     <CoverHeader
       title={city.name}
@@ -32,4 +33,4 @@ export const CityToolbar = ({ city, isCollapsed, mapSelection }) => {
       ]}
     />
   );
-};
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/Chip';
 import { useIsMember } from '../../../services/session';
@@ -13,7 +14,7 @@ import {
   usePosition,
 } from '../store/usePosition';
 
-export const OpenNowChip = () => {
+export const OpenNowChip = memo(() => {
   const { t } = useTranslation();
   const isOpenNow = usePlaceFilters(filters => filters.isOpenNow);
   return (
@@ -24,9 +25,9 @@ export const OpenNowChip = () => {
       onPress={() => setFilters({ isOpenNow: !isOpenNow })}
     />
   );
-};
+});
 
-export const SavedChip = () => {
+export const SavedChip = memo(() => {
   const { t } = useTranslation();
   const isSavedOnly = usePlaceFilters(filters => filters.isSavedOnly);
   if (!useIsMember()) return null;
@@ -38,9 +39,9 @@ export const SavedChip = () => {
       onPress={() => setFilters({ isSavedOnly: !isSavedOnly })}
     />
   );
-};
+});
 
-export const TagChip = ({ tag }) => {
+export const TagChip = memo(({ tag }) => {
   const { t } = useTranslation();
   const isSelected = usePlaceFilters(filters => filters.tags.includes(tag));
   return (
@@ -51,9 +52,9 @@ export const TagChip = ({ tag }) => {
       onPress={() => toggleTag(tag)}
     />
   );
-};
+});
 
-export const NeighborhoodChip = ({ neighborhood }) => {
+export const NeighborhoodChip = memo(({ neighborhood }) => {
   const isSelected = usePlaceFilters(
     filters => filters.neighborhoodId === neighborhood.id,
   );
@@ -66,9 +67,9 @@ export const NeighborhoodChip = ({ neighborhood }) => {
       }
     />
   );
-};
+});
 
-export const NearestFirstChip = () => {
+export const NearestFirstChip = memo(() => {
   const { t } = useTranslation();
   const { position, isLocating } = usePosition();
   return (
@@ -80,4 +81,4 @@ export const NearestFirstChip = () => {
       onPress={position ? forgetPosition : requestPosition}
     />
   );
-};
+});

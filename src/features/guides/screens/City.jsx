@@ -97,7 +97,8 @@ export const City = withGuide(({ guide, savedAt }) => {
       <CityToolbar
         city={city}
         isCollapsed={isCollapsed}
-        mapSelection={isNeighborhoods ? {} : { section, category }}
+        section={section}
+        category={category}
       />
       <PlaceList
         places={places}

@@ -41,19 +41,28 @@ export const useFilteredPlaces = (
   { placeContext, section, category },
 ) => {
   const filters = usePlaceFilters();
-  return useMemo(() => {
+  const { position } = placeContext;
+
+  const { matches, categoryCounts } = useMemo(() => {
     // A neighborhood has no hours, tags or parent neighborhood.
     const applicableFilters = section === 'neighborhood' ? NO_FILTERS : filters;
-    const matches = filterPlaces(candidates, applicableFilters, placeContext);
-    const places = category
-      ? matches.filter(place => place.category === category)
-      : matches;
+    const filteredPlaces = filterPlaces(
+      candidates,
+      applicableFilters,
+      placeContext,
+    );
     return {
-      places: placeContext.position
-        ? sortByDistance(places, placeContext.position)
-        : places,
-      matchCount: matches.length,
-      categoryCounts: countByCategory(matches),
+      matches: position
+        ? sortByDistance(filteredPlaces, position)
+        : filteredPlaces,
+      categoryCounts: countByCategory(filteredPlaces),
     };
-  }, [candidates, filters, placeContext, section, category]);
+  }, [candidates, filters, placeContext, position, section]);
+
+  const places = useMemo(
+    () =>
+      category ? matches.filter(place => place.category === category) : matches,
+    [matches, category],
+  );
+  return { places, categoryCounts, matchCount: matches.length };
 };

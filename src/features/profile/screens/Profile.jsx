@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { refreshResources } from '../../../services/resource';
 import { useAccount } from '../../../services/session';
 import { PostcardGrid } from '../../postcards/components/PostcardGrid';
 import { PersonalityCard } from '../../quiz/components/PersonalityCard';
 import { WarningCard } from '../../safety/components/WarningCard';
-import { RowGroup } from '../../settings/components/RowGroup';
 import { refreshAccount } from '../../sign-in/store/sessionActions';
 import { TripsSummary } from '../../trips/components/TripsSummary';
 import { ProfileLayout } from '../components/ProfileLayout';

@@ -4,16 +4,16 @@ import { PUSH_TYPES } from '../../../../common/pushTypes';
 import { Button } from '../../../components/Button';
 import { ToggleRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
+import { ResourceStateRow } from '../../../components/ResourceStateRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { useAction } from '../../../components/useAction';
 import { useIsOnline } from '../../../services/connectivity';
 import { getDevice } from '../../../services/runtime';
-import { ResourceStateRow } from '../../profile/components/ResourceStateRow';
 import { usePushPermission } from '../../push/usePushGateway';
 import {
   savePushToggle,
   useNotificationSettings,
 } from '../store/useNotificationSettings';
-import { RowGroup } from './RowGroup';
 
 const PUSH_TYPE_ICONS = {
   request: 'person-add',

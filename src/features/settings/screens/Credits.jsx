@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../../components/Header';
 import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { useAction } from '../../../components/useAction';
 import { getDevice } from '../../../services/runtime';
-import { RowGroup } from '../components/RowGroup';
 
 const DATA_CREDITS = [
   {

@@ -3,11 +3,11 @@ import { Button } from '../../../components/Button';
 import { confirmAction } from '../../../components/dialogs';
 import { Header } from '../../../components/Header';
 import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { showToast } from '../../../components/Toast';
 import { useAction } from '../../../components/useAction';
 import { useSession } from '../../../services/session';
-import { RowGroup } from '../components/RowGroup';
 import { deleteAccount } from '../store/deleteAccount';
 
 const ERASED_ITEMS = [

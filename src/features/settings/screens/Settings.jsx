@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../../components/Header';
 import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { useSession } from '../../../services/session';
 import { confirmSignOut } from '../../sign-in/confirmSignOut';
 import { NotificationToggles } from '../components/NotificationToggles';
-import { RowGroup } from '../components/RowGroup';
 
 export const Settings = ({ navigation }) => {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PAGE_SIZE } from '../../../../common/limits';
 import { Column } from '../../../components/Layout';
+import { ResourceStateRow } from '../../../components/ResourceStateRow';
 import { SectionTitle, TextButton } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { formatMonth } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/formatText';
-import { ResourceStateRow } from '../../profile/components/ResourceStateRow';
 import { usePastTrips } from '../store/usePastTrips';
 import { CityRow } from './CityRow';
 
