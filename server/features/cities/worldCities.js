@@ -89,6 +89,13 @@ export const loadWorldCities = async db => {
        "timeZone" text, lat float8, lon float8, population integer)`,
     [JSON.stringify(rows)],
   );
+  // One validation of the foreign key is much faster than a check for each inserted row.
+  await db.query(
+    'ALTER TABLE city_names DROP CONSTRAINT city_names_city_id_fkey',
+  );
   await insertCityNames(db, { cities });
+  await db.query(
+    'ALTER TABLE city_names ADD FOREIGN KEY (city_id) REFERENCES cities ON DELETE CASCADE',
+  );
   await db.query('ANALYZE cities, city_names');
 };
