@@ -5,11 +5,10 @@ import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { RemoteImage } from '../../../components/RemoteImage';
-import { Spinner } from '../../../components/ResourceState';
+import { ResourceStateRow } from '../../../components/ResourceStateRow';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles, RADIUS, SPACE } from '../../../constants/theme';
-import { formatError } from '../../../i18n/formatText';
 import { formatPostcardLabel } from '../formatPostcard';
 import { usePendingPostcards } from '../store/postcardOutbox';
 
@@ -31,31 +30,17 @@ const Tile = ({ label, icon = 'image-outline', title, onPress, children }) => {
   );
 };
 
-export const PostcardTiles = ({
-  resource: { data, error, refresh },
-  isOwn,
-}) => {
+export const PostcardTiles = ({ resource, isOwn }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const postcards = data?.items ?? [];
+  const postcards = resource.data?.items ?? [];
   const ownPendingItems = usePendingPostcards(postcards);
   const pendingItems = isOwn ? ownPendingItems : [];
   const openForm = () => navigation.navigate('PostcardForm');
 
   if (postcards.length + pendingItems.length === 0) {
-    if (!data && !error) return <Spinner />;
-    if (!data)
-      return (
-        <ListRow
-          icon="refresh"
-          tone="notice"
-          title={t('common.errorTitle')}
-          subtitle={formatError(error)}
-          trailing={null}
-          onPress={refresh}
-        />
-      );
+    if (!resource.data) return <ResourceStateRow resource={resource} />;
     const emptyKey = isOwn ? 'postcards.emptyOwn' : 'postcards.emptyMember';
     return (
       <ListRow
