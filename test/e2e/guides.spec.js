@@ -145,21 +145,23 @@ test('A category chip shows as many places as it counts', async ({
   await expect(getPlaceRows(phone)).toHaveCount(expectedCount);
 });
 
-test('Scrolling reaches the last place of a section', async ({
+test('On a small phone, scrolling reaches the last place of a section', async ({
   openPhone,
   server,
 }) => {
-  const { phone, member } = await openGuide({ openPhone, server }, 'Rome');
+  const { phone, member } = await openGuide({ openPhone, server }, 'Rome', {
+    viewport: { width: 320, height: 568 },
+  });
   const { places } = (
     await member.get(`/v1/guides/${await server.findCityId('Rome')}`)
   ).body;
-  const { tip } = places.findLast(place => place.section === 'seeDo');
-  await phone.openTab('See & Do');
+  const { tip } = places.findLast(place => place.section === 'neighborhood');
+  await phone.openTab('Neighborhoods');
 
   await expect(async () => {
-    await phone.page.mouse.wheel(0, 5000);
-    await expect(phone.getText(tip)).toBeInViewport({ timeout: 1000 });
-  }).toPass();
+    await phone.page.mouse.wheel(0, 300);
+    await expect(phone.getText(tip)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
 });
 
 test('Search finds a place by its local script', async ({
