@@ -5,6 +5,13 @@ import { getAccountId } from '../../../services/session';
 import { useGuide } from '../../guides/store/useGuide';
 import { endSession } from '../../sign-in/store/sessionActions';
 
+// The stored guides reveal where she travels.
+const eraseStoredGuides = async () => {
+  await useGuide.restoreAll();
+  const cityIds = Object.keys(useGuide.useEntries.getState());
+  await Promise.all(cityIds.map(cityId => useGuide.remove(cityId)));
+};
+
 /** Deletes the account on the server, then everything of hers on this phone. */
 export const deleteAccount = async () => {
   const accountId = getAccountId();
@@ -19,12 +26,9 @@ export const deleteAccount = async () => {
       message: 'Session ended before the account deletion was confirmed',
     });
   }
-  // The stored guides reveal where she travels.
-  await useGuide.restoreAll();
-  await Promise.all(
-    Object.keys(useGuide.useEntries.getState()).map(cityId =>
-      useGuide.remove(cityId),
-    ),
-  );
-  await Promise.all([endSession(), eraseOutbox(accountId)]);
+  try {
+    await eraseStoredGuides();
+  } finally {
+    await Promise.all([endSession(), eraseOutbox(accountId)]);
+  }
 };
