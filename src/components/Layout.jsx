@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../constants/theme';
+import { buildTokenStyles, SPACE } from '../constants/theme';
 
 // `gap` is a key of SPACE. `fill` takes the remaining space of the parent.
 
 export const Column = ({ gap, fill, style, ...props }) => (
-  <View style={[{ gap: SPACE[gap] }, fill && styles.fill, style]} {...props} />
+  <View style={[gapStyles[gap], fill && styles.fill, style]} {...props} />
 );
 
 export const Row = ({
@@ -19,7 +19,8 @@ export const Row = ({
   <View
     style={[
       styles.row,
-      { gap: SPACE[gap], alignItems: align, justifyContent: justify },
+      gapStyles[gap],
+      { alignItems: align, justifyContent: justify },
       wrap && styles.wrap,
       fill && styles.fill,
       style,
@@ -27,6 +28,8 @@ export const Row = ({
     {...props}
   />
 );
+
+const gapStyles = StyleSheet.create(buildTokenStyles('gap', SPACE));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -94,7 +94,7 @@ export const FONTS = {
   handwriting: 'Caveat-SemiBold',
 };
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   title: {
     fontFamily: FONTS.bold,
     fontSize: 30,
@@ -113,12 +113,12 @@ export const TEXT_STYLES = {
   label: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 21 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONTS.bold, fontSize: 13, lineHeight: 18 },
-};
+});
 
 /** The root subscribes to the color scheme once; a subscription in every Text slows down lists. */
 export const ColorSchemeContext = createContext('light');
 
-const useIsDark = () => useContext(ColorSchemeContext) === 'dark';
+export const useIsDark = () => useContext(ColorSchemeContext) === 'dark';
 
 export const useColors = () => (useIsDark() ? DARK_COLORS : LIGHT_COLORS);
 
@@ -133,6 +133,15 @@ export const createStyles = buildStyles => {
   };
   return useStyles;
 };
+
+/** Returns one style for each of `tokens`, which sets `property` to the token's value. */
+export const buildTokenStyles = (property, tokens) =>
+  Object.fromEntries(
+    Object.entries(tokens).map(([name, value]) => [
+      name,
+      { [property]: value },
+    ]),
+  );
 
 const LIGHT_MAP_COLORS = {
   land: '#F7F2EA',

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar } from 'react-native';
 import { DialogHost } from '../components/DialogHost';
 import { ToastHost } from '../components/Toast';
-import { useColors } from '../constants/theme';
+import { useColors, useIsDark } from '../constants/theme';
 import { features } from '../features';
 import { useSessionLifecycle } from '../features/sign-in/store/useSessionLifecycle';
 import { initializeI18n } from '../i18n/initializeI18n';
@@ -16,7 +16,7 @@ export const Root = () => {
   useSessionLifecycle();
   const session = useSession();
   const colors = useColors();
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
   if (!session.isRestored) return null;
 
   const stage = getSessionStage(session);
