@@ -156,12 +156,57 @@ test('On a small phone, scrolling reaches the last place of a section', async ({
     await member.get(`/v1/guides/${await server.findCityId('Rome')}`)
   ).body;
   const { tip } = places.findLast(place => place.section === 'neighborhood');
-  await phone.openTab('Neighborhoods');
 
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, 300);
-    await expect(phone.getText(tip)).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
+  await phone.scrollDownTo(phone.getText(tip));
+
+  await expect(phone.getText(tip)).toBeInViewport();
+});
+
+test('The end of a section links to the deals of its city', async ({
+  openPhone,
+  server,
+}) => {
+  const { phone } = await openGuide({ openPhone, server }, 'Rome');
+
+  await phone.scrollDownTo(phone.getButton('Deals in Rome'));
+  await phone.tapButton('Deals in Rome');
+
+  await expect(phone.getByRole('heading', 'Deals in Rome')).toBeVisible();
+});
+
+test('The rows stay below the chips when the offline banner appears', async ({
+  openPhone,
+  server,
+}) => {
+  const { phone } = await openGuide({ openPhone, server }, 'Rome');
+  const measureGap = async () => {
+    const chip = await phone.getByRole('checkbox', /^All/).boundingBox();
+    const row = await getPlaceRows(phone).first().boundingBox();
+    return row.y - chip.y;
+  };
+  const expectedGap = await measureGap();
+
+  await phone.setOffline(true);
+  await phone.getText('Showing the guide saved on').waitFor();
+
+  await expect.poll(measureGap).toBe(expectedGap);
+});
+
+test('The filter sheet stays open when a filter leaves no place', async ({
+  openPhone,
+  server,
+}) => {
+  const { phone } = await openGuide({ openPhone, server }, 'Rome');
+  await phone.openTab('Eat & Drink');
+  await phone.tapButton('Filters');
+  const savedChip = phone.page
+    .getByRole('dialog')
+    .getByRole('checkbox', { name: 'Saved' });
+
+  await savedChip.click();
+
+  await expect(getPlaceRows(phone)).toHaveCount(0);
+  await expect(savedChip).toBeChecked();
 });
 
 test('Search finds a place by its local script', async ({

@@ -44,6 +44,16 @@ export const createPhone = (page, server) => {
       await page.reload();
     },
 
+    /** Scrolls down until a virtualized list has mounted `locator` and shows it. */
+    scrollDownTo: async locator => {
+      const { width, height } = page.viewportSize();
+      await page.mouse.move(width / 2, height / 2);
+      await expect(async () => {
+        await page.mouse.wheel(0, height / 2);
+        await expect(locator).toBeInViewport({ ratio: 0.9, timeout: 300 });
+      }).toPass({ intervals: [0], timeout: 30_000 });
+    },
+
     signIn: async email => {
       await getButton('Sign in with email').click();
       await getField('Email').fill(email);

@@ -1,12 +1,11 @@
 import { expect } from '@playwright/test';
 import { buildDemoEmail } from '../../../dev/demo/members.js';
 
-// The link is the footer of a virtualized list, which moves while rows are measured, so a tap can miss.
-const openLisbonDeals = phone =>
-  expect(async () => {
-    await phone.tapButton('Deals in Lisbon');
-    await expect(phone.getByRole('heading', 'Deals in Lisbon')).toBeVisible();
-  }).toPass();
+const openLisbonDeals = async phone => {
+  await phone.scrollDownTo(phone.getButton('Deals in Lisbon'));
+  await phone.tapButton('Deals in Lisbon');
+  await expect(phone.getByRole('heading', 'Deals in Lisbon')).toBeVisible();
+};
 
 export default async ({ openPhone, server, inspectScreen }) => {
   const phone = await openPhone({ member: { email: buildDemoEmail('ines') } });

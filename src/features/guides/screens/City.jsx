@@ -104,7 +104,7 @@ export const City = withGuide(({ guide, savedAt }) => {
         places={places}
         placeContext={placeContext}
         header={header}
-        ListEmptyComponent={
+        emptyState={
           sectionPlaces.length > 0 ? (
             <NoResults onClear={() => selectCategory(null)} />
           ) : (
@@ -114,7 +114,7 @@ export const City = withGuide(({ guide, savedAt }) => {
             />
           )
         }
-        ListFooterComponent={<CityFooter guide={guide} />}
+        footer={<CityFooter guide={guide} />}
         {...scrollProps}
       />
     </Screen>

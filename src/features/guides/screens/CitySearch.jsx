@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { HeaderBar } from '../../../components/Header';
@@ -40,10 +40,16 @@ export const CitySearch = withGuide(({ guide }) => {
   const listRef = useRef(null);
   const [query, setQuery] = useState('');
   const placeContext = usePlaceContext(guide);
-  const searchIndex = useMemo(() => indexGuide(guide, t), [guide, t]);
+  // The screen paints before the index is built.
+  const indexedGuide = useDeferredValue(guide, null);
+  const searchIndex = useMemo(
+    () => indexedGuide && indexGuide(indexedGuide, t),
+    [indexedGuide, t],
+  );
   const matches = useMemo(
-    () => searchPlaces(searchIndex, query),
-    [searchIndex, query],
+    () =>
+      searchIndex && query ? searchPlaces(searchIndex, query) : guide.places,
+    [guide, searchIndex, query],
   );
   const { places } = useFilteredPlaces(matches, { placeContext });
 
@@ -72,7 +78,7 @@ export const CitySearch = withGuide(({ guide }) => {
         places={places}
         placeContext={placeContext}
         onScrollBeginDrag={Keyboard.dismiss}
-        ListEmptyComponent={<NoResults onClear={() => changeQuery('')} />}
+        emptyState={<NoResults onClear={() => changeQuery('')} />}
       />
     </Screen>
   );

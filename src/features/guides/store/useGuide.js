@@ -41,6 +41,7 @@ export const useStoredGuides = () => {
 const placeIndexes = new WeakMap();
 
 export const findPlace = (guide, placeId) => {
+  if (!placeId) return undefined;
   if (!placeIndexes.has(guide))
     placeIndexes.set(
       guide,
