@@ -124,13 +124,9 @@ export const useColors = () => (useIsDark() ? DARK_COLORS : LIGHT_COLORS);
 
 /** Returns a hook that gives the style sheet of `buildStyles(colors)` for the current color scheme. */
 export const createStyles = buildStyles => {
-  const styleSheets = new Map();
-  const useStyles = () => {
-    const colors = useColors();
-    if (!styleSheets.has(colors))
-      styleSheets.set(colors, StyleSheet.create(buildStyles(colors)));
-    return styleSheets.get(colors);
-  };
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
+  const useStyles = () => (useIsDark() ? darkStyles : lightStyles);
   return useStyles;
 };
 
