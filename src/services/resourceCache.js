@@ -142,13 +142,13 @@ export const createResourceCache = ({
     await setData(key, data);
   };
 
-  const restoreAll = async () => {
+  const listStoredKeys = async () => {
     const prefix = getPrefix();
-    await Promise.all(
-      (await listKeys(prefix)).map(storageKey =>
-        restore(storageKey.slice(prefix.length)),
-      ),
-    );
+    return (await listKeys(prefix)).map(key => key.slice(prefix.length));
+  };
+
+  const restoreAll = async () => {
+    await Promise.all((await listStoredKeys()).map(key => restore(key)));
   };
 
   const updateAll = async updateData => {
@@ -159,6 +159,14 @@ export const createResourceCache = ({
     await Promise.all(
       loadedKeys.map(key => update(key, data => updateData(data, key))),
     );
+  };
+
+  const removeAll = async () => {
+    const keys = [
+      ...Object.keys(useEntries.getState()),
+      ...(await listStoredKeys()),
+    ];
+    await Promise.all(keys.map(key => remove(key)));
   };
 
   onAccountChange(() => {
@@ -177,5 +185,6 @@ export const createResourceCache = ({
     update,
     updateAll,
     remove,
+    removeAll,
   };
 };

@@ -5,6 +5,7 @@ export const useSession = create(() => ({
   token: null,
   account: null,
   hasJustOnboarded: false,
+  isDeletionPending: false,
 }));
 
 export const getAccountId = () => useSession.getState().account?.id ?? null;

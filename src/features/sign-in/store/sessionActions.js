@@ -8,24 +8,28 @@ import {
   removeRecords,
   writeRecord,
 } from '../../../services/storage';
+import { useGuide } from '../../guides/store/useGuide';
 
 const SESSION_KEY = 'session';
 const REVOCATION_PREFIX = 'revocation/';
 
-const activateSession = ({ token, account }) => {
+const activateSession = ({ token, account, isDeletionPending = false }) => {
   getApi().setToken(token);
   useSession.setState({
     isRestored: true,
     token,
     account,
     hasJustOnboarded: false,
+    isDeletionPending,
   });
 };
 
 // If the write fails, the session still works until the app closes.
 const storeSession = () => {
-  const { token, account } = useSession.getState();
-  return writeRecord(SESSION_KEY, { token, account }).catch(() => {});
+  const { token, account, isDeletionPending } = useSession.getState();
+  return writeRecord(SESSION_KEY, { token, account, isDeletionPending }).catch(
+    () => {},
+  );
 };
 
 export const restoreSession = async () => {
@@ -43,7 +47,7 @@ const applyAccount = async (
 ) => {
   if (getAccountId() !== account.id || sequence < appliedSequence) return;
   appliedSequence = sequence;
-  useSession.setState({ account, hasJustOnboarded });
+  useSession.setState({ account, hasJustOnboarded, isDeletionPending: false });
   await storeSession();
 };
 
@@ -66,16 +70,31 @@ export const signIn = async credentials => {
   await storeSession();
 };
 
-/** Ends the session on this phone and erases its caches. The outbox stays for her next sign-in. */
-export const endSession = async () => {
+/** Makes `endSession` treat the account as deleted, until the server returns the account again. */
+export const markDeletionPending = () => {
+  appliedSequence = ++lastSequence;
+  useSession.setState({ isDeletionPending: true });
+  return storeSession();
+};
+
+/**
+ * Ends the session on this phone and erases its caches. The outbox and the guides, which reveal where
+ * she travels, stay unless `isAccountDeleted`.
+ */
+export const endSession = async ({
+  isAccountDeleted = useSession.getState().isDeletionPending,
+} = {}) => {
   const { account } = useSession.getState();
   if (!account) return;
   activateSession({ token: null, account: null });
-  await removeRecords([
-    SESSION_KEY,
-    ...(await listKeys(buildCachePrefix(account.id))),
+  // The steps are independent, so that one failure cannot leave the rest of her data stored.
+  await Promise.allSettled([
+    removeRecords([SESSION_KEY]),
+    listKeys(buildCachePrefix(account.id)).then(removeRecords),
+    getDevice().imageCache.clear(),
+    isAccountDeleted && eraseOutbox(account.id),
+    isAccountDeleted && useGuide.removeAll(),
   ]);
-  await getDevice().imageCache.clear();
 };
 
 /** Revokes the tokens of earlier sign-outs. A token that cannot be revoked yet stays stored. */
