@@ -2,11 +2,15 @@ import FastImage from '@d11/react-native-fast-image';
 import { OfflineManager } from '@maplibre/maplibre-react-native';
 import { removePath, TEMPORARY_DIRECTORY } from './files';
 
+const clearDownloads = async () => {
+  await Promise.all([FastImage.clearMemoryCache(), FastImage.clearDiskCache()]);
+};
+
 export const imageCache = {
+  clearDownloads,
   clear: async () => {
     await Promise.all([
-      FastImage.clearMemoryCache(),
-      FastImage.clearDiskCache(),
+      clearDownloads(),
       removePath(TEMPORARY_DIRECTORY),
       // Cached map tiles reveal which streets the member viewed.
       OfflineManager.clearAmbientCache(),

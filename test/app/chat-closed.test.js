@@ -92,6 +92,21 @@ describe.each([
   });
 });
 
+test('erases the downloaded photos when the chat closes', async () => {
+  const { chat, device, server } = await renderChat();
+  closeChatOnServer(server);
+  await emitConnectionChange(chat);
+  await screen.findByText('This chat is no longer available');
+  expect(device.imageCache.clearDownloads).toHaveBeenCalledTimes(1);
+});
+
+test('keeps the downloaded photos while the chat is open', async () => {
+  const { chat, device } = await renderChat();
+  await receiveMessage({ chat });
+  await emitConnectionChange(chat);
+  expect(device.imageCache.clearDownloads).not.toHaveBeenCalled();
+});
+
 test('does not store the text that she is typing when the chat closes', async () => {
   const { chat, device, server } = await renderChat();
   closeChatOnServer(server);

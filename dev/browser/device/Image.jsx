@@ -20,13 +20,13 @@ const fetchImage = async ({ uri, headers }) => {
   return blob;
 };
 
-export const imageCache = {
-  clear: async () => {
-    objectUrls.forEach(objectUrl => URL.revokeObjectURL(objectUrl));
-    objectUrls.clear();
-    await caches.delete(CACHE_NAME);
-  },
+const clearDownloads = async () => {
+  objectUrls.forEach(objectUrl => URL.revokeObjectURL(objectUrl));
+  objectUrls.clear();
+  await caches.delete(CACHE_NAME);
 };
+
+export const imageCache = { clearDownloads, clear: clearDownloads };
 
 export const Image = ({ source, label, onError, ...props }) => {
   const { uri } = source;

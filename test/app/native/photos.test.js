@@ -186,6 +186,12 @@ describe('imageCache', () => {
     expect(storedFiles.size).toBe(0);
   });
 
+  test('keeps a picked photo when only downloads are cleared', async () => {
+    await pickPhoto();
+    await imageCache.clearDownloads();
+    expect(storedFiles.size).toBe(1);
+  });
+
   test('erases downloaded images and map tiles', async () => {
     await imageCache.clear();
     expect(FastImage.clearMemoryCache).toHaveBeenCalled();

@@ -45,7 +45,10 @@ export const createFakeDevice = overrides => ({
     remove: async () => {},
     toFormPart: async photo => photo,
   },
-  imageCache: { clear: async () => {} },
+  imageCache: {
+    clear: async () => {},
+    clearDownloads: jest.fn(async () => {}),
+  },
   DatePicker,
   Gradient: View,
   Image,

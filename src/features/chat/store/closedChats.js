@@ -1,3 +1,4 @@
+import { getDevice } from '../../../services/runtime';
 import { logUnexpectedError } from '../../../services/ServiceError';
 import { useConnection } from '../../connections/store/useConnection';
 import { useConversations } from '../../connections/store/useConversations';
@@ -44,8 +45,12 @@ const eraseUnsentContent = connectionId =>
 
 const handleTimelineChange = (entries, previousEntries) => {
   for (const [connectionId, entry] of Object.entries(entries)) {
-    if (isClosedEntry(entry) && entry !== previousEntries[connectionId])
+    const previousEntry = previousEntries[connectionId];
+    if (isClosedEntry(entry) && entry !== previousEntry)
       eraseUnsentContent(connectionId).catch(logUnexpectedError);
+    // The image cache cannot remove only the photos of the erased messages.
+    if (previousEntry?.data && !entry.data)
+      getDevice().imageCache.clearDownloads().catch(logUnexpectedError);
   }
 };
 
