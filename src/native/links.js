@@ -21,8 +21,14 @@ const buildMapUrl = ({ name, lat, lon }) => {
 const buildPhoneUrl = number =>
   `tel:${number.replace(/[^\d+*#]/g, '').replaceAll('#', '%23')}`;
 
+// iOS can refuse a number with "#" or "*", which she can still dial by hand.
+const callNumber = number =>
+  Linking.openURL(buildPhoneUrl(number)).catch(({ message }) => {
+    throw new ServiceError({ code: 'callUnavailable', message, number });
+  });
+
 export const links = {
-  callNumber: number => openLink(buildPhoneUrl(number)),
+  callNumber,
   openDirections: place => openLink(buildMapUrl(place)),
   openSettings: () => Linking.openSettings().catch(rejectLink),
   // URLs come from editors and imported data, and other schemes can trigger actions in other apps.

@@ -25,8 +25,16 @@ test.each([
 
 test('reports a link that no app handles', async () => {
   Linking.openURL.mockRejectedValue(new Error('No activity found'));
-  await expect(links.callNumber('112')).rejects.toMatchObject({
+  await expect(links.openUrl('https://example.com')).rejects.toMatchObject({
     code: 'linkUnavailable',
+  });
+});
+
+test('reports the number of a call that the phone refuses', async () => {
+  Linking.openURL.mockRejectedValue(new Error('Unable to open URL'));
+  await expect(links.callNumber('#8891')).rejects.toMatchObject({
+    code: 'callUnavailable',
+    details: { number: '#8891' },
   });
 });
 
