@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
@@ -6,6 +7,8 @@ import pg from 'pg';
 const MAX_NOTIFY_BYTES = 7999;
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
+
+const prepareStatement = text => ({ name: hash('sha1', text), text });
 
 /**
  * Socket.IO's PostgreSQL adapter. It publishes through `db`, and listens on one connection outside
@@ -27,7 +30,7 @@ export const createPostgresAdapter = ({ db, databaseUrl, logger }) => {
 
   // The adapter skips its errorHandler when a broadcast with an attachment fails.
   const runQuery = (text, values) =>
-    db.query(text, values).catch(error => {
+    db.query(prepareStatement(text), values).catch(error => {
       events.emit('failure');
       throw error;
     });
