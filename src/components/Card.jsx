@@ -25,9 +25,9 @@ export const Card = ({ tone, gap = 'sm', style, ...props }) => {
 };
 
 /** A large card with a shadow and no padding, for content that starts with a picture. */
-export const RaisedCard = props => {
+export const RaisedCard = ({ style, ...props }) => {
   const styles = useStyles();
-  return <Column style={styles.raised} {...props} />;
+  return <Column style={[styles.raised, style]} {...props} />;
 };
 
 const useStyles = createStyles(colors => ({

@@ -1,49 +1,28 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CityCover } from '../../../components/CityCover';
 import { FieldFrame } from '../../../components/form/FieldFrame';
+import { usePhotoFields } from '../../../components/form/usePhotoFields';
 import { Scrim } from '../../../components/Gradient';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { useAction } from '../../../components/useAction';
 import { RADIUS, SPACE } from '../../../constants/theme';
-import { getDevice } from '../../../services/runtime';
 
-const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
-
-/** Edits two form values: `coverId`, the stored cover of `city`, and `pickedCover`, its replacement. */
-export const CoverField = ({
-  form: { control, setValue, formState },
-  city,
-}) => {
+export const CoverField = ({ control, city }) => {
   const { t } = useTranslation();
-  const [coverId, pickedCover] = useWatch({
-    control,
-    name: ['coverId', 'pickedCover'],
-  });
-  const hasCover = Boolean(coverId || pickedCover);
-
-  const replaceCover = photo => {
-    setValue('pickedCover', photo, CHANGE_OPTIONS);
-    setValue('coverId', null, CHANGE_OPTIONS);
-  };
-
-  const [pickCover] = useAction(async () => {
-    const photo = await getDevice().photoPicker.pickPhoto();
-    if (photo) replaceCover(photo);
-  });
+  const { storedId, pickedPhoto, hasPhoto, error, pickPhoto, removePhoto } =
+    usePhotoFields({ control, idName: 'coverId', pickedName: 'pickedCover' });
 
   return (
     <FieldFrame
       label={t('editor.introduction.cover')}
       hint={t('editor.introduction.coverHint')}
-      error={formState.errors.coverId}
+      error={error}
     >
       <CityCover
-        city={{ ...city, coverUrl: coverId && city.coverUrl }}
-        coverImage={pickedCover?.uri}
+        city={{ ...city, coverUrl: storedId && city.coverUrl }}
+        coverImage={pickedPhoto?.uri}
         style={styles.cover}
       >
         <Scrim />
@@ -62,16 +41,16 @@ export const CoverField = ({
           isCompact
           icon="image-outline"
           label={t(
-            `editor.introduction.${hasCover ? 'changeCover' : 'addCover'}`,
+            `editor.introduction.${hasPhoto ? 'changeCover' : 'addCover'}`,
           )}
-          onPress={pickCover}
+          onPress={pickPhoto}
         />
-        {hasCover && (
+        {hasPhoto && (
           <Button
             variant="plain"
             isCompact
             label={t('editor.introduction.removeCover')}
-            onPress={() => replaceCover(null)}
+            onPress={removePhoto}
           />
         )}
       </Row>

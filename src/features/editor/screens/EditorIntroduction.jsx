@@ -43,7 +43,7 @@ export const EditorIntroduction = withEditorCity(({ city, navigation }) => {
         />
       }
     >
-      <CoverField form={form} city={city} />
+      <CoverField control={form.control} city={city} />
       <LabeledField
         control={form.control}
         scope="introduction"

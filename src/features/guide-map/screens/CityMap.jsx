@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { RaisedCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { HeaderBar } from '../../../components/Header';
 import { BackButton, IconButton } from '../../../components/IconButton';
@@ -12,12 +13,7 @@ import {
   useBottomInset,
 } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import {
-  CARD_SHADOW,
-  createStyles,
-  RADIUS,
-  SPACE,
-} from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { useIsOnline } from '../../../services/connectivity';
 import { CategoryChips } from '../../guides/components/CategoryChips';
 import { FilterBar } from '../../guides/components/FilterBar';
@@ -45,7 +41,6 @@ const listVenues = (guide, section) =>
 export const CityMap = withGuide(
   ({ guide, place: focusPlace, route, navigation }) => {
     const { t } = useTranslation();
-    const styles = useStyles();
     const bottomInset = useBottomInset();
     const { section, category, selectSection, selectCategory } =
       useSectionSelection(route.params);
@@ -156,7 +151,7 @@ export const CityMap = withGuide(
                   onPress={centerOnMember}
                 />
               </Row>
-              <View style={styles.card}>
+              <RaisedCard style={styles.card}>
                 {selectedPlace ? (
                   <PlaceRow
                     place={selectedPlace}
@@ -176,7 +171,7 @@ export const CityMap = withGuide(
                     onPress={clearAll}
                   />
                 )}
-              </View>
+              </RaisedCard>
             </Column>
           </Column>
         )}
@@ -185,7 +180,7 @@ export const CityMap = withGuide(
   },
 );
 
-const useStyles = createStyles(colors => ({
+const styles = StyleSheet.create({
   header: { paddingBottom: SPACE.xs },
   segments: { flex: 1 },
   filters: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm },
@@ -196,12 +191,7 @@ const useStyles = createStyles(colors => ({
     pointerEvents: 'box-none',
   },
   passThrough: { pointerEvents: 'box-none' },
-  card: {
-    paddingHorizontal: SPACE.lg,
-    borderRadius: RADIUS.lg,
-    backgroundColor: colors.surface,
-    boxShadow: CARD_SHADOW,
-  },
+  card: { paddingHorizontal: SPACE.lg },
   placeRow: { borderTopWidth: 0 },
   hint: { paddingVertical: SPACE.md },
-}));
+});

@@ -1,47 +1,28 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FieldFrame } from '../../../components/form/FieldFrame';
+import { usePhotoFields } from '../../../components/form/usePhotoFields';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { RemoteImage } from '../../../components/RemoteImage';
 import { Text } from '../../../components/Text';
-import { useAction } from '../../../components/useAction';
 import { createStyles, RADIUS } from '../../../constants/theme';
-import { getDevice } from '../../../services/runtime';
 
-/** Edits two form values: `photoId`, the stored photo at `storedPhotoUrl`, and `pickedPhoto`, its replacement. */
+/** `storedPhotoUrl` is the image of the form's initial `photoId`. */
 export const PhotoField = ({ control, storedPhotoUrl }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { field: photoId, fieldState } = useController({
-    control,
-    name: 'photoId',
-  });
-  const { field: pickedPhoto } = useController({
-    control,
-    name: 'pickedPhoto',
-  });
-  const hasPhoto = Boolean(pickedPhoto.value || photoId.value);
-
-  const replacePhoto = photo => {
-    pickedPhoto.onChange(photo);
-    photoId.onChange(null);
-  };
-
-  const [pickPhoto] = useAction(async () => {
-    const photo = await getDevice().photoPicker.pickPhoto();
-    if (photo) replacePhoto(photo);
-  });
+  const { storedId, pickedPhoto, hasPhoto, error, pickPhoto, removePhoto } =
+    usePhotoFields({ control, idName: 'photoId', pickedName: 'pickedPhoto' });
 
   return (
-    <FieldFrame error={fieldState.error}>
+    <FieldFrame error={error}>
       <Row gap="lg">
         <View style={styles.frame}>
           <Icon name="person" size={36} />
-          {photoId.value && (
+          {storedId && (
             <RemoteImage
               imageUrl={storedPhotoUrl}
               size="small"
@@ -49,9 +30,9 @@ export const PhotoField = ({ control, storedPhotoUrl }) => {
               style={styles.photo}
             />
           )}
-          {pickedPhoto.value && (
+          {pickedPhoto && (
             <Image
-              source={{ uri: pickedPhoto.value.uri }}
+              source={{ uri: pickedPhoto.uri }}
               aria-label={t('profileForm.photo')}
               style={styles.photo}
             />
@@ -73,7 +54,7 @@ export const PhotoField = ({ control, storedPhotoUrl }) => {
                 icon="trash-outline"
                 variant="plain"
                 label={t('profileForm.removePhoto')}
-                onPress={() => replacePhoto(null)}
+                onPress={removePhoto}
               />
             )}
           </Row>
