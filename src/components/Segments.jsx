@@ -36,6 +36,7 @@ const useStyles = createStyles(colors => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   segment: {
     flexGrow: 1,
+    minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,
     paddingHorizontal: SPACE.xs,
     alignItems: 'center',

@@ -156,6 +156,7 @@ export const CityMap = withGuide(
                   <PlaceRow
                     place={selectedPlace}
                     placeContext={placeContext}
+                    maxTipLineCount={2}
                     style={styles.placeRow}
                   />
                 ) : (

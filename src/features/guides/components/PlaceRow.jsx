@@ -20,6 +20,7 @@ export const PlaceRow = memo(
   ({
     place,
     placeContext: { guide, cityMinute, position, savedPlaceIds },
+    maxTipLineCount,
     style,
   }) => {
     const { t } = useTranslation();
@@ -49,7 +50,9 @@ export const PlaceRow = memo(
                 place.address,
               )}
             </Text>
-            <Text style={styles.tip}>{place.tip}</Text>
+            <Text numberOfLines={maxTipLineCount} style={styles.tip}>
+              {place.tip}
+            </Text>
             {place.section === 'neighborhood' ? (
               <Text variant="captionStrong" color="violet">
                 {joinDetails(...(place.goodFor ?? []), distance)}
