@@ -162,6 +162,25 @@ test('On a small phone, scrolling reaches the last place of a section', async ({
   await expect(phone.getText(tip)).toBeInViewport();
 });
 
+test('A scrolled list mounts rows before they reach the screen', async ({
+  openPhone,
+  server,
+}) => {
+  const { phone } = await openGuide({ openPhone, server }, 'Rome');
+  const countRowsBelowScreen = () =>
+    getPlaceRows(phone).evaluateAll(
+      rows =>
+        rows.filter(row => row.getBoundingClientRect().top > window.innerHeight)
+          .length,
+    );
+  await phone.openTab('Eat & Drink');
+
+  await phone.page.mouse.wheel(0, 600);
+  await expect(phone.getByRole('tab', 'Eat & Drink')).not.toBeInViewport();
+
+  await expect.poll(countRowsBelowScreen).toBeGreaterThan(0);
+});
+
 test('The end of a section links to the deals of its city', async ({
   openPhone,
   server,

@@ -15,6 +15,9 @@ const extractKey = item => item.id;
 const getItemType = item => item.slot ?? 'place';
 // A filter replaces the rows, so there is no position to maintain.
 const NO_POSITION_MAINTENANCE = { disabled: true };
+const SCROLLED_DRAW_DISTANCE = 250;
+// FlashList renders its pooled rows again whenever a filter changes.
+const MAX_POOLED_ITEM_COUNT = 2;
 
 /** `header` spans the full width of the screen. `emptyState` shows when there are no `places`. */
 export const PlaceList = ({
@@ -62,7 +65,8 @@ export const PlaceList = ({
       getItemType={getItemType}
       renderItem={renderItem}
       // At the top, where she changes filters, rows beyond the screen would only delay each repaint.
-      drawDistance={isScrolled ? undefined : 0}
+      drawDistance={isScrolled ? SCROLLED_DRAW_DISTANCE : 0}
+      maxItemsInRecyclePool={MAX_POOLED_ITEM_COUNT}
       onScroll={handleScroll}
       contentContainerStyle={{ paddingBottom }}
       maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
