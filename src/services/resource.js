@@ -40,7 +40,8 @@ const subscribeToRefreshTriggers = (navigation, refresh) => {
  * - `toStored(data)` reduces what is written to storage.
  *
  * The hook also has the cache's functions: `refresh(key)`, `update(key, updateData)`,
- * `updateAll(updateData)`, `remove(key)` and `getData(key)`. A resource without keys uses ''.
+ * `updateAll(updateData)`, `remove(key)`, `removeAll()` and `getData(key)`. A resource without keys
+ * uses ''.
  */
 export const createResource = options => {
   const cache = createResourceCache(options);
