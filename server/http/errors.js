@@ -20,6 +20,13 @@ export class NotFoundError extends ApiError {
   }
 }
 
+/** A member has more than `max` of `entityName`. */
+export class CountLimitError extends ApiError {
+  constructor(code, entityName, max) {
+    super(409, code, `${entityName} count exceeds ${max}`, { max });
+  }
+}
+
 const describeField = ([path, { code, ...values }]) =>
   [
     `${path}: ${code}`,

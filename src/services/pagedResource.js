@@ -18,7 +18,7 @@ const MAX_STORED_ITEM_COUNT = 60;
 /**
  * A `createResource` for a cursor-paged list. `loadPage(key, cursor)` resolves to
  * `{ items, nextCursor }`, and every item has an `id`. The hook adds `loadMore`, `isLoadingMore` and
- * `loadMoreError`.
+ * `loadMoreError`. `updateItems(changeItems)` changes the items of every key.
  */
 export const createPagedResource = ({ name, scope, loadPage }) => {
   const useResource = createResource({
@@ -74,5 +74,11 @@ export const createPagedResource = ({ name, scope, loadPage }) => {
     };
   };
 
-  return Object.assign(usePagedResource, useResource);
+  const updateItems = changeItems =>
+    useResource.updateAll(data => ({
+      ...data,
+      items: changeItems(data.items),
+    }));
+
+  return Object.assign(usePagedResource, useResource, { updateItems });
 };

@@ -162,11 +162,11 @@ export const createResourceCache = ({
   };
 
   const removeAll = async () => {
-    const keys = [
+    const keys = new Set([
       ...Object.keys(useEntries.getState()),
       ...(await listStoredKeys()),
-    ];
-    await Promise.all(keys.map(key => remove(key)));
+    ]);
+    await Promise.all([...keys].map(key => remove(key)));
   };
 
   onAccountChange(() => {

@@ -3,7 +3,7 @@ import {
   stayInterestSchema,
 } from '../../../common/schemas/stays.js';
 import { acquireLock } from '../../db/rows.js';
-import { ApiError } from '../../http/errors.js';
+import { CountLimitError } from '../../http/errors.js';
 import { withActiveAccount } from '../account/locks.js';
 import { requireCity } from '../cities/queries.js';
 import { editorRoutes } from './editorRoutes.js';
@@ -36,11 +36,10 @@ const registerInterest = ({ user: { id: userId }, body }, { db, clock }) =>
     const interests = await listStayInterests(transaction, { userId });
     // Checked after the insert, so that a repeated request succeeds at the limit.
     if (interests.length > MAX_STAY_INTEREST_COUNT) {
-      throw new ApiError(
-        409,
+      throw new CountLimitError(
         'stayInterestLimit',
-        `Stay interest count exceeds ${MAX_STAY_INTEREST_COUNT}`,
-        { max: MAX_STAY_INTEREST_COUNT },
+        'Stay interest',
+        MAX_STAY_INTEREST_COUNT,
       );
     }
     return { stayInterests: interests.map(serializeStayInterest) };

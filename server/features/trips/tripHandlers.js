@@ -2,7 +2,7 @@ import {
   MAX_TRIP_COUNT,
   MAX_UPCOMING_TRIP_COUNT,
 } from '../../../common/schemas/trips.js';
-import { ApiError, NotFoundError } from '../../http/errors.js';
+import { CountLimitError, NotFoundError } from '../../http/errors.js';
 import { requireCity } from '../cities/queries.js';
 import { assertVisible } from '../members/visibility.js';
 import {
@@ -17,18 +17,12 @@ import { serializePastTrip, serializeTrip } from './serializers.js';
 
 const assertTripLimits = ({ tripCount, upcomingTripCount }) => {
   if (tripCount > MAX_TRIP_COUNT)
-    throw new ApiError(
-      409,
-      'tripLimit',
-      `Trip count exceeds ${MAX_TRIP_COUNT}`,
-      { max: MAX_TRIP_COUNT },
-    );
+    throw new CountLimitError('tripLimit', 'Trip', MAX_TRIP_COUNT);
   if (upcomingTripCount > MAX_UPCOMING_TRIP_COUNT)
-    throw new ApiError(
-      409,
+    throw new CountLimitError(
       'upcomingTripLimit',
-      `Upcoming trip count exceeds ${MAX_UPCOMING_TRIP_COUNT}`,
-      { max: MAX_UPCOMING_TRIP_COUNT },
+      'Upcoming trip',
+      MAX_UPCOMING_TRIP_COUNT,
     );
 };
 

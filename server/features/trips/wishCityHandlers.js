@@ -1,5 +1,5 @@
 import { MAX_WISH_CITY_COUNT } from '../../../common/schemas/trips.js';
-import { ApiError } from '../../http/errors.js';
+import { ApiError, CountLimitError } from '../../http/errors.js';
 import { requireCity } from '../cities/queries.js';
 import { serializeCity } from '../cities/serializers.js';
 import {
@@ -22,11 +22,10 @@ export const addWishCity = ({ user, params: { cityId } }, { db }) =>
     await insertWishCity(transaction, { userId: user.id, cityId });
     const { cities } = await readWishCities({ user }, { db: transaction });
     if (cities.length > MAX_WISH_CITY_COUNT)
-      throw new ApiError(
-        409,
+      throw new CountLimitError(
         'wishCityLimit',
-        `Wish city count exceeds ${MAX_WISH_CITY_COUNT}`,
-        { max: MAX_WISH_CITY_COUNT },
+        'Wish city',
+        MAX_WISH_CITY_COUNT,
       );
     return { cities };
   });

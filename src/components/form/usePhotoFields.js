@@ -1,6 +1,5 @@
 import { useController } from 'react-hook-form';
-import { getDevice } from '../../services/runtime';
-import { useAction } from '../useAction';
+import { usePhotoPicker } from '../usePhotoPicker';
 
 /** Edits two form values: `idName`, the id of a stored photo, and `pickedName`, its replacement. */
 export const usePhotoFields = ({ control, idName, pickedName }) => {
@@ -15,10 +14,7 @@ export const usePhotoFields = ({ control, idName, pickedName }) => {
     idField.onChange(null);
   };
 
-  const [pickPhoto] = useAction(async () => {
-    const photo = await getDevice().photoPicker.pickPhoto();
-    if (photo) replacePhoto(photo);
-  });
+  const pickPhoto = usePhotoPicker(replacePhoto);
 
   return {
     storedId: idField.value,

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { SOCKET_EVENTS } from '../../../common/events';
+import { subscribeToEvents } from '../../services/chatEvents';
 import { refreshResources } from '../../services/resource';
-import { subscribeToEvents } from './store/liveUpdates';
 import { useConnection } from './store/useConnection';
 import { useConversations } from './store/useConversations';
 import { useRequests } from './store/useRequests';

@@ -1,30 +1,17 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import { SOCKET_EVENTS } from '../../../common/events';
 import { closeDialog, confirmAction } from '../../components/dialogs';
 import { showErrorToast } from '../../components/Toast';
-import { CHAT_STATUS_EVENTS } from '../../services/chat';
-import { getServices } from '../../services/runtime';
+import { RESYNC_EVENTS, subscribeToEvents } from '../../services/chatEvents';
 import { refreshAccount } from '../sign-in/store/sessionActions';
 import { formatNotice } from './formatNotice';
 import { acknowledgeWarning, useWarning } from './store/useWarning';
-
-// Each ends a period in which the event that announces a warning could be lost.
-const RESYNC_EVENTS = [
-  CHAT_STATUS_EVENTS.connected,
-  SOCKET_EVENTS.syncRequired,
-];
 
 /** Shows a warning on arrival and at every launch. It can be postponed, so guides stay usable offline. */
 export const WarningEffects = () => {
   const warning = useWarning();
 
-  useEffect(() => {
-    const subscriptions = RESYNC_EVENTS.map(event =>
-      getServices().chat.subscribe(event, refreshAccount),
-    );
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, []);
+  useEffect(() => subscribeToEvents(RESYNC_EVENTS, refreshAccount), []);
 
   useEffect(() => {
     if (!warning) return undefined;

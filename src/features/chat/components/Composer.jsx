@@ -13,10 +13,9 @@ import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { showErrorToast } from '../../../components/Toast';
 import { Touchable } from '../../../components/Touchable';
-import { useAction } from '../../../components/useAction';
+import { usePhotoPicker } from '../../../components/usePhotoPicker';
 import { RADIUS, SIZE } from '../../../constants/theme';
 import { formatValidationMessage, joinDetails } from '../../../i18n/formatText';
-import { getDevice } from '../../../services/runtime';
 import { queueMessage } from '../store/outgoingMessages';
 import { useDraft } from '../store/useDraft';
 import { MessageInput } from './MessageInput';
@@ -30,10 +29,7 @@ export const Composer = ({ connectionId }) => {
   const length = countCodePoints(body);
   const isTooLong = length > MAX_MESSAGE_LENGTH;
 
-  const [pickPhoto] = useAction(async () => {
-    const pickedPhoto = await getDevice().photoPicker.pickPhoto();
-    if (pickedPhoto) setPhoto(pickedPhoto);
-  });
+  const pickPhoto = usePhotoPicker(setPhoto);
 
   // The box clears at once so that she can type on, and is filled again if the phone cannot store it.
   const sendMessage = async () => {

@@ -10,10 +10,7 @@ import { useRequests } from './useRequests';
 const refreshAfter = request => request.finally(refreshResources);
 
 const dropFromList = (useList, connectionId) =>
-  useList.updateAll(data => ({
-    ...data,
-    items: data.items.filter(item => item.id !== connectionId),
-  }));
+  useList.updateItems(items => items.filter(item => item.id !== connectionId));
 
 /** Stores the list's copy first, so that the conversation opens at once, and offline. */
 export const openConversation = (navigation, connection) => {

@@ -11,18 +11,12 @@ export const useEditorDeals = createPagedResource({
     getApi().get(DEALS_PATH, { params: { q: searchText, cursor } }),
 });
 
-const updateItems = changeItems =>
-  useEditorDeals.updateAll(data => ({
-    ...data,
-    items: changeItems(data.items),
-  }));
-
 export const saveDeal = async (dealId, values) => {
   const { deal: savedDeal } = await getApi().put(
     `${DEALS_PATH}/${dealId}`,
     values,
   );
-  await updateItems(deals =>
+  await useEditorDeals.updateItems(deals =>
     deals.some(deal => deal.id === dealId)
       ? deals.map(deal => (deal.id === dealId ? savedDeal : deal))
       : [savedDeal, ...deals],
@@ -31,12 +25,14 @@ export const saveDeal = async (dealId, values) => {
 
 export const setDealActivation = async (dealId, active) => {
   await getApi().put(`${DEALS_PATH}/${dealId}/active`, { active });
-  await updateItems(deals =>
+  await useEditorDeals.updateItems(deals =>
     deals.map(deal => (deal.id === dealId ? { ...deal, active } : deal)),
   );
 };
 
 export const deleteDeal = async dealId => {
   await getApi().delete(`${DEALS_PATH}/${dealId}`);
-  await updateItems(deals => deals.filter(deal => deal.id !== dealId));
+  await useEditorDeals.updateItems(deals =>
+    deals.filter(deal => deal.id !== dealId),
+  );
 };

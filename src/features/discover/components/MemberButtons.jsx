@@ -7,14 +7,12 @@ export const MemberButtons = ({
   buttonStyle,
 }) => (
   <>
-    {(match || connection) && (
-      <ConnectButton
-        member={member}
-        kind={match?.kind}
-        connection={connection}
-        style={buttonStyle}
-      />
-    )}
+    <ConnectButton
+      member={member}
+      kind={match?.kind}
+      connection={connection}
+      style={buttonStyle}
+    />
     <FollowButton
       member={member}
       isFollowing={isFollowing}

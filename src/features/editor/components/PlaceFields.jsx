@@ -10,8 +10,8 @@ import {
 } from '../../../../common/schemas/editorPlaces';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { FieldFrame } from '../../../components/form/FieldFrame';
-import { Segments } from '../../../components/Segments';
 import { CATEGORY_APPEARANCE } from '../../guides/appearance';
+import { SectionTabs } from '../../guides/components/SectionTabs';
 import { LabeledField } from './LabeledField';
 import { PositionField } from './PositionField';
 import { VenueFields } from './VenueFields';
@@ -33,11 +33,8 @@ export const IdentityFields = ({ form: { control, setValue }, city }) => {
       <LabeledField {...fieldProps} name="name" autoCapitalize="words" />
       <LabeledField {...fieldProps} name="localName" isOptional />
       <FieldFrame label={t('editor.placeForm.section')}>
-        <Segments
-          options={SECTIONS.map(value => ({
-            value,
-            label: t(`sections.${value}`),
-          }))}
+        <SectionTabs
+          sections={SECTIONS}
           value={section}
           onChange={selectSection}
         />

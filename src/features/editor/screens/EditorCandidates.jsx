@@ -11,11 +11,11 @@ import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
 import { TextButton } from '../../../components/SectionTitle';
-import { Segments } from '../../../components/Segments';
 import { useAction } from '../../../components/useAction';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
 import { SPACE } from '../../../constants/theme';
 import { CategoryChips } from '../../guides/components/CategoryChips';
+import { SectionTabs } from '../../guides/components/SectionTabs';
 import { CandidateRow } from '../components/CandidateRow';
 import { NoCandidates } from '../components/NoCandidates';
 import { withEditorCity } from '../components/withEditorCity';
@@ -56,20 +56,16 @@ export const EditorCandidates = withEditorCity(({ city, navigation }) => {
 
   const [importSelection, isImporting] = useAction(async () => {
     await addDrafts(city.id, selectedIds);
-    await useCandidatePages.updateAll(data => ({
-      ...data,
-      items: data.items.filter(item => !selectedIds.includes(item.id)),
-    }));
+    await useCandidatePages.updateItems(items =>
+      items.filter(item => !selectedIds.includes(item.id)),
+    );
     navigation.popTo('EditorPlaces', { cityId: city.id, status: null });
   });
 
   const filters = (
     <Column gap="sm">
-      <Segments
-        options={SECTIONS.map(value => ({
-          value,
-          label: t(`sections.${value}`),
-        }))}
+      <SectionTabs
+        sections={SECTIONS}
         value={section}
         onChange={value => setFilter({ ...NO_FILTER, section: value })}
       />

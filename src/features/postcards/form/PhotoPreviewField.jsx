@@ -4,9 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { Touchable } from '../../../components/Touchable';
-import { useAction } from '../../../components/useAction';
+import { usePhotoPicker } from '../../../components/usePhotoPicker';
 import { CARD_SHADOW, createStyles, SPACE } from '../../../constants/theme';
-import { getDevice } from '../../../services/runtime';
 import { getPhotoAspectRatio } from '../templates/layout';
 import { PostcardCanvas } from '../templates/PostcardCanvas';
 
@@ -26,10 +25,7 @@ export const PhotoPreviewField = ({ control, ...canvasProps }) => {
   );
   const label = t(`postcards.form.${photo ? 'changePhoto' : 'choosePhoto'}`);
 
-  const [pickPhoto] = useAction(async () => {
-    const pickedPhoto = await getDevice().photoPicker.pickPhoto();
-    if (pickedPhoto) field.onChange(pickedPhoto);
-  });
+  const pickPhoto = usePhotoPicker(field.onChange);
 
   return (
     <FieldFrame error={fieldState.error}>

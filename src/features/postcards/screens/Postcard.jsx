@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
+import { ButtonPair } from '../../../components/ButtonPair';
 import { Card } from '../../../components/Card';
 import { CityCover } from '../../../components/CityCover';
 import { Header } from '../../../components/Header';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { RemoteImage } from '../../../components/RemoteImage';
 import { ResourceState } from '../../../components/ResourceState';
@@ -25,24 +25,21 @@ const AuthorButtons = ({ postcard, navigation }) => {
   const { t } = useTranslation();
   const [share, isSharing] = useAction(() => sharePostcard(postcard));
   return (
-    <Row gap="md">
-      <Button
-        variant="outline"
-        icon="create-outline"
-        label={t('common.edit')}
-        requiresConnection
-        onPress={() => navigation.navigate('PostcardForm', { postcard })}
-        style={styles.button}
-      />
-      <Button
-        icon="share-outline"
-        label={t('postcards.share')}
-        isLoading={isSharing}
-        requiresConnection
-        onPress={share}
-        style={styles.button}
-      />
-    </Row>
+    <ButtonPair
+      secondary={{
+        icon: 'create-outline',
+        label: t('common.edit'),
+        requiresConnection: true,
+        onPress: () => navigation.navigate('PostcardForm', { postcard }),
+      }}
+      primary={{
+        icon: 'share-outline',
+        label: t('postcards.share'),
+        isLoading: isSharing,
+        requiresConnection: true,
+        onPress: share,
+      }}
+    />
   );
 };
 
@@ -120,7 +117,6 @@ export const Postcard = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
   guideCard: { paddingVertical: SPACE.xs, paddingHorizontal: SPACE.md },
   cover: { width: 56, height: 56, borderRadius: RADIUS.sm },
 });

@@ -42,9 +42,6 @@ export const usePostcard = postcardId => {
 const excludePostcard = (postcards, postcardId) =>
   postcards.filter(postcard => postcard.id !== postcardId);
 
-const updateLists = updateItems =>
-  usePostcards.updateAll(list => ({ ...list, items: updateItems(list.items) }));
-
 export const addCachedPostcard = postcard =>
   Promise.all(
     [FEED_KEY, postcard.author.id].map(key =>
@@ -58,10 +55,10 @@ export const addCachedPostcard = postcard =>
 export const replaceCachedPostcard = postcard =>
   Promise.all([
     useLoadedPostcard.update(postcard.id, () => postcard),
-    updateLists(items =>
+    usePostcards.updateItems(items =>
       items.map(item => (item.id === postcard.id ? postcard : item)),
     ),
   ]);
 
 export const removeCachedPostcard = postcardId =>
-  updateLists(items => excludePostcard(items, postcardId));
+  usePostcards.updateItems(items => excludePostcard(items, postcardId));

@@ -18,12 +18,9 @@ const MEMBER_LISTS = [
 ];
 
 const evictListItems = (resource, memberId) =>
-  resource.updateAll(list => ({
-    ...list,
-    items: list.items.filter(
-      item => (item.member ?? item.author)?.id !== memberId,
-    ),
-  }));
+  resource.updateItems(items =>
+    items.filter(item => (item.member ?? item.author)?.id !== memberId),
+  );
 
 const evictChats = async memberId => {
   await useConnection.restoreAll();
