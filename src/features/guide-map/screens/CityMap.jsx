@@ -141,7 +141,7 @@ export const CityMap = withGuide(
                 align="flex-end"
                 style={styles.passThrough}
               >
-                <View>
+                <View style={styles.caption}>
                   <MapCaption isSketch={isSketch} />
                 </View>
                 <IconButton
@@ -192,6 +192,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   passThrough: { pointerEvents: 'box-none' },
+  caption: { flexShrink: 1 },
   card: { paddingHorizontal: SPACE.lg },
   placeRow: { borderTopWidth: 0 },
   hint: { paddingVertical: SPACE.md },

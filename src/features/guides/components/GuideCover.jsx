@@ -17,10 +17,11 @@ export const GuideCover = ({ guide, title, subtitle, children }) => {
     <CityCover city={guide.city} coverImage={guide.coverImage}>
       <Scrim height="70%" />
       <Row
+        wrap
         align="flex-end"
         style={[styles.titleRow, { marginTop: TITLE_TOP + top / 2 }]}
       >
-        <Column fill>
+        <Column style={styles.titles}>
           <Text role="heading" variant="title" color="white" numberOfLines={2}>
             {title}
           </Text>
@@ -37,4 +38,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gutter,
     paddingBottom: COVER_SHEET_OVERLAP + SPACE.md,
   },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });
