@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { Cron } from 'croner';
 import PgBoss from 'pg-boss';
 
 // Bounds the jobs that a killed process repeats.
@@ -34,6 +35,8 @@ export const createJobQueue = ({ db, logger }) => {
   const boss = new PgBoss({
     db: toExecutor(db),
     maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
+    // Its scheduler runs on boss.work; see runWorker.
+    schedule: false,
   });
   const workers = [];
   const logQueueError = error =>
@@ -75,16 +78,21 @@ export const createJobQueue = ({ db, logger }) => {
     }
   };
 
+  // Every process fires, and singletonSeconds discards the repeats while the job is queued.
+  const scheduleJob = ({ name, cron }) =>
+    new Cron(cron, { timezone: 'UTC', catch: logQueueError }, () =>
+      boss.send(name, {}, { singletonSeconds: 60 }),
+    );
+
   return {
     start: async (definitions, context) => {
       await boss.start();
       for (const definition of definitions) {
         await boss.createQueue(definition.name, QUEUE_OPTIONS);
-        if (definition.cron)
-          await boss.schedule(definition.name, definition.cron);
         const abortController = new AbortController();
         workers.push({
           abortController,
+          schedule: definition.cron && scheduleJob(definition),
           completion: runWorker(definition, context, abortController.signal),
         });
       }
@@ -99,7 +107,10 @@ export const createJobQueue = ({ db, logger }) => {
         { db: toExecutor(transaction) },
       ),
     stop: async () => {
-      workers.forEach(worker => worker.abortController.abort());
+      for (const { abortController, schedule } of workers) {
+        schedule?.stop();
+        abortController.abort();
+      }
       await waitForAll(
         workers.map(worker => worker.completion),
         STOP_TIMEOUT_MS,

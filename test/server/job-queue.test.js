@@ -53,3 +53,31 @@ test('the worker continues after a database outage during a job', async () => {
 
   expect(recordedValues).toEqual([1, 2]);
 });
+
+test('a periodic job is queued after the database refused it once', async () => {
+  const name = 'periodic-job';
+  let insertCount = 0;
+  const db = {
+    query: async (text, values) => {
+      const isInsert = text.includes('INSERT INTO') && values?.includes(name);
+      if (isInsert && ++insertCount === 1)
+        throw new Error('Connection terminated');
+      return server.db.query(text, values);
+    },
+  };
+  const loggedErrors = [];
+  const periodicQueue = createJobQueue({
+    db,
+    logger: { error: ({ err }) => loggedErrors.push(err.message) },
+  });
+  const countJobs = async () =>
+    (await server.db.query('SELECT FROM pgboss.job WHERE name = $1', [name]))
+      .rowCount;
+
+  await periodicQueue.start([{ name, cron: '* * * * * *', run: () => {} }], {});
+  await waitUntil(async () => (await countJobs()) > 0).finally(
+    periodicQueue.stop,
+  );
+
+  expect(loggedErrors).toEqual(['Connection terminated']);
+});

@@ -13,13 +13,13 @@ export const waitUntil = async (readValue, { timeoutMs = 20_000 } = {}) => {
   throw new Error(`Condition not met within ${timeoutMs} ms: ${readValue}`);
 };
 
-/** Resolves when no job is running or due, not counting scheduled maintenance. */
+/** Resolves when no job is running or due, not counting periodic jobs, which alone have `singleton_on`. */
 export const waitForJobs = (db, options) =>
   waitUntil(async () => {
     const { rowCount } = await db.query(
       `SELECT FROM pgboss.job
        WHERE state < 'completed' AND start_after < now() + interval '1 minute'
-         AND NOT starts_with(name, '__pgboss') AND name NOT IN (SELECT name FROM pgboss.schedule)`,
+         AND singleton_on IS NULL`,
     );
     return rowCount === 0;
   }, options);
